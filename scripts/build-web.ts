@@ -1,0 +1,3 @@
+import { exportWebApp } from './expo-process';
+
+void exportWebApp();
