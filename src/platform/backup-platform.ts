@@ -1,0 +1,1 @@
+export type BackupPlatform = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ContactPlatform = Record<never, never>;

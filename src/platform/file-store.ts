@@ -1,0 +1,18 @@
+/** Emptied each time the journal opens. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
+/**
+ * The app's private storage. Paths are relative and use `/`. Writing and moving create parent
+ * directories and replace an existing file. Deleting succeeds when the target does not exist.
+ */
+export interface FileStore {
+	readonly readFile: (path: string) => Promise<Uint8Array<ArrayBuffer>>;
+	readonly writeFile: (path: string, bytes: Uint8Array) => Promise<void>;
+	readonly moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;
+	readonly deleteFile: (path: string) => Promise<void>;
+	/** Returns entry names, or an empty array when `directory` does not exist. */
+	readonly listDirectory: (directory: string) => Promise<string[]>;
+	readonly deleteDirectory: (directory: string) => Promise<void>;
+	/** Returns an absolute URI that an image view can load. It must not be persisted. */
+	readonly resolveUri: (path: string) => Promise<string>;
+}

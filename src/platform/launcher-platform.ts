@@ -1,0 +1,1 @@
+export type LauncherPlatform = Record<never, never>;

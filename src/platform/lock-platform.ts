@@ -1,0 +1,1 @@
+export type LockPlatform = Record<never, never>;

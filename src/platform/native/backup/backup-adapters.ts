@@ -1,0 +1,5 @@
+import type { BackupPlatform } from '@/platform/backup-platform';
+
+export function createBackupAdapters(): BackupPlatform {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { ContactPlatform } from '@/platform/contact-platform';
+
+export function createContactAdapters(): ContactPlatform {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { LauncherPlatform } from '@/platform/launcher-platform';
+
+export function createLauncherAdapters(): LauncherPlatform {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { LockPlatform } from '@/platform/lock-platform';
+
+export function createLockAdapters(): LockPlatform {
+	return {};
+}

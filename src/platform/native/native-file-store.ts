@@ -1,0 +1,45 @@
+import { File, Paths } from 'expo-file-system';
+// The current API lists and deletes directories synchronously, which blocks on large ones.
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+
+import type { FileStore } from '../file-store';
+
+const WRITE_CHUNK_BYTES = 4 * 1024 * 1024;
+
+export function getFileUri(path: string): string {
+	return Paths.join(Paths.document, path);
+}
+
+/** Returns the file at `path` after creating its parent directories. */
+export function prepareDestinationFile(path: string): File {
+	const file = new File(getFileUri(path));
+	file.parentDirectory.create({ intermediates: true, idempotent: true });
+	return file;
+}
+
+export const nativeFileStore: FileStore = {
+	readFile: async (path) => new File(getFileUri(path)).bytes(),
+	async writeFile(path, bytes) {
+		const file = prepareDestinationFile(path);
+		file.create({ overwrite: true });
+		const handle = file.open();
+		try {
+			for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+				handle.writeBytes(bytes.slice(offset, offset + WRITE_CHUNK_BYTES));
+			}
+		} finally {
+			handle.close();
+		}
+	},
+	moveFile: async (sourcePath, destinationPath) =>
+		new File(getFileUri(sourcePath)).move(prepareDestinationFile(destinationPath), {
+			overwrite: true,
+		}),
+	deleteFile: (path) => deleteAsync(getFileUri(path), { idempotent: true }),
+	async listDirectory(directory) {
+		const uri = getFileUri(directory);
+		return Paths.info(uri).exists ? readDirectoryAsync(uri) : [];
+	},
+	deleteDirectory: (directory) => deleteAsync(getFileUri(directory), { idempotent: true }),
+	resolveUri: async (path) => getFileUri(path),
+};

@@ -1,0 +1,11 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import type { SecretStore } from '../secret-store';
+
+// The default keychain class migrates with a device transfer, as the database does. A
+// `THIS_DEVICE_ONLY` class would deliver the journal to the new phone without its passcode.
+export const nativeSecretStore: SecretStore = {
+	readSecret: (key) => getItemAsync(key),
+	writeSecret: (key, value) => setItemAsync(key, value),
+	deleteSecret: (key) => deleteItemAsync(key),
+};

@@ -1,0 +1,5 @@
+import type { PdfPlatform } from '@/platform/pdf-platform';
+
+export function createPdfAdapters(): PdfPlatform {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoPlatform } from '@/platform/photo-platform';
+
+export function createPhotoAdapters(): PhotoPlatform {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { PlacePlatform } from '@/platform/place-platform';
+
+export function createPlaceAdapters(): PlacePlatform {
+	return {};
+}

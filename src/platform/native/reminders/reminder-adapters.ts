@@ -1,0 +1,5 @@
+import type { ReminderPlatform } from '@/platform/reminder-platform';
+
+export function createReminderAdapters(): ReminderPlatform {
+	return {};
+}

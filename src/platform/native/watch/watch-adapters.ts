@@ -1,0 +1,5 @@
+import type { WatchPlatform } from '@/platform/watch-platform';
+
+export function createWatchAdapters(): WatchPlatform {
+	return {};
+}

@@ -1,0 +1,1 @@
+export type PdfPlatform = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PhotoPlatform = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PlacePlatform = Record<never, never>;
