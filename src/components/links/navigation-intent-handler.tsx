@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function NavigationIntentHandler(): ReactNode {
+	return null;
+}
