@@ -1,0 +1,3 @@
+import type { BackupPlatform } from '@/platform/backup-platform';
+
+export const backupStandIns: BackupPlatform = {};

@@ -1,0 +1,3 @@
+import type { ContactPlatform } from '@/platform/contact-platform';
+
+export const contactStandIns: ContactPlatform = {};

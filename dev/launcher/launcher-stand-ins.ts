@@ -1,0 +1,3 @@
+import type { LauncherPlatform } from '@/platform/launcher-platform';
+
+export const launcherStandIns: LauncherPlatform = {};

@@ -1,0 +1,3 @@
+import type { LockPlatform } from '@/platform/lock-platform';
+
+export const lockStandIns: LockPlatform = {};

@@ -1,0 +1,3 @@
+import type { PdfPlatform } from '@/platform/pdf-platform';
+
+export const pdfStandIns: PdfPlatform = {};

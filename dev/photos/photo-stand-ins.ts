@@ -1,0 +1,3 @@
+import type { PhotoPlatform } from '@/platform/photo-platform';
+
+export const photoStandIns: PhotoPlatform = {};

@@ -1,0 +1,3 @@
+import type { PlacePlatform } from '@/platform/place-platform';
+
+export const placeStandIns: PlacePlatform = {};

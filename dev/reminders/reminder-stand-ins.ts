@@ -1,0 +1,3 @@
+import type { ReminderPlatform } from '@/platform/reminder-platform';
+
+export const reminderStandIns: ReminderPlatform = {};

@@ -1,0 +1,3 @@
+import type { WatchPlatform } from '@/platform/watch-platform';
+
+export const watchStandIns: WatchPlatform = {};
