@@ -1,3 +1,5 @@
 import type { PhotoPlatform } from '@/platform/photo-platform';
 
-export const photoStandIns: PhotoPlatform = {};
+import { canvasImageResizer } from './canvas-image-resizer';
+
+export const photoStandIns: PhotoPlatform = { imageResizer: canvasImageResizer };

@@ -1,1 +1,5 @@
-export type PhotoPlatform = Record<never, never>;
+import type { ImageResizer } from './image-resizer';
+
+export interface PhotoPlatform {
+	readonly imageResizer: ImageResizer;
+}

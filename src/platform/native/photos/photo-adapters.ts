@@ -1,5 +1,7 @@
 import type { PhotoPlatform } from '@/platform/photo-platform';
 
+import { nativeImageResizer } from './native-image-resizer';
+
 export function createPhotoAdapters(): PhotoPlatform {
-	return {};
+	return { imageResizer: nativeImageResizer };
 }
