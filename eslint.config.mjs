@@ -100,7 +100,7 @@ export default typescript.config(
 					'RelativeTimeFormat',
 					'Segmenter',
 				].map((property) => ({ object: 'Intl', property })),
-				...['groupBy', 'throwIfAborted', 'toSorted', 'withResolvers', 'fromAsync'].map(
+				...['throwIfAborted', 'toSorted', 'withResolvers', 'fromAsync'].map(
 					(property) => ({
 						property,
 					}),

@@ -20,6 +20,7 @@ async function deleteAppData(): Promise<void> {
 
 async function replaceAppData(populateJournal: PopulateJournal): Promise<void> {
 	await deleteAppData();
+	await browserPlatform.notificationScheduler.requestPermission();
 	const journal = await openJournal(browserPlatform);
 	await populateJournal(journal, await writeLandscapePhotos(browserPlatform)).finally(
 		journal.close,

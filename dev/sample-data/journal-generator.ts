@@ -1,6 +1,5 @@
 import { eventContacts, events, eventTags, photos, reminders, tags } from '@/db/schema';
-import { getCalendarDate } from '@/domain/calendar-date';
-import { getCurrentDateTime, getCurrentInstant } from '@/services/current-time';
+import { getCurrentDate, getCurrentInstant } from '@/services/current-time';
 import { createContactRows, createEventColumns } from '@/services/events/event-rows';
 import { commitChange, type JournalHandle } from '@/services/journal';
 
@@ -24,7 +23,7 @@ export function generateJournal(
 	const random = createRandomSource(seed);
 	const { generateUuid } = random;
 	const createdAt = getCurrentInstant(clock);
-	const today = getCalendarDate(getCurrentDateTime(clock));
+	const today = getCurrentDate(clock);
 	const eventIds = Array.from({ length: eventCount }, generateUuid);
 	const tagRows = TAG_NAMES.map((name) => ({ id: generateUuid(), name, createdAt }));
 

@@ -1,7 +1,7 @@
-import { addCalendarDays, getCalendarDate } from '@/domain/calendar-date';
+import { addCalendarDays } from '@/domain/calendar-date';
 import { createEventValues, type EventValues } from '@/domain/event';
 import { EMPTY_PHOTO_METADATA } from '@/domain/photo';
-import { getCurrentDateTime } from '@/services/current-time';
+import { getCurrentDate } from '@/services/current-time';
 import { saveEvent } from '@/services/events/event-service';
 import { commitChange, type JournalHandle } from '@/services/journal';
 
@@ -88,7 +88,7 @@ export async function createSampleJournal(
 	photoUris: readonly string[],
 ): Promise<void> {
 	const { clock, generateUuid } = journal.platform;
-	const today = getCalendarDate(getCurrentDateTime(clock));
+	const today = getCurrentDate(clock);
 	const groupIds = await commitChange(journal, { type: 'groups' }, (executor) =>
 		insertSampleGroups(executor, journal.platform),
 	);

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import type { EventValues } from './event';
+import type { EventContact, EventValues } from './event';
 import { EVENT_VALUE_KEYS } from './event-schema';
 import type { EventPhoto } from './photo';
 import { appendTagName } from './tag';
@@ -23,6 +23,7 @@ export type EventDraftAction =
 	| { readonly type: 'addPhoto'; readonly photo: EventPhoto }
 	| { readonly type: 'removePhoto'; readonly photoId: string }
 	| { readonly type: 'movePhoto'; readonly photoId: string; readonly targetIndex: number }
+	| { readonly type: 'addContact'; readonly contact: EventContact }
 	| { readonly type: 'setPendingTagText'; readonly text: string }
 	| { readonly type: 'addTag'; readonly text: string }
 	| { readonly type: 'removeTag'; readonly tagName: string };
@@ -71,7 +72,7 @@ function updateValues(draft: EventDraft, values: Partial<EventValues>): EventDra
 }
 
 export function reduceEventDraft(draft: EventDraft, action: EventDraftAction): EventDraft {
-	const { photos, tagNames } = draft.values;
+	const { photos, tagNames, contacts } = draft.values;
 	switch (action.type) {
 		case 'updateValues':
 			return updateValues(draft, action.values);
@@ -86,6 +87,12 @@ export function reduceEventDraft(draft: EventDraft, action: EventDraftAction): E
 			const movedPhotos = photos.filter(({ id }) => id === action.photoId);
 			reorderedPhotos.splice(Math.max(0, action.targetIndex), 0, ...movedPhotos);
 			return updateValues(draft, { photos: reorderedPhotos });
+		}
+		case 'addContact': {
+			const otherContacts = contacts.filter(
+				({ contactId }) => contactId !== action.contact.contactId,
+			);
+			return updateValues(draft, { contacts: [...otherContacts, action.contact] });
 		}
 		case 'setPendingTagText':
 			return { ...draft, pendingTagText: action.text };

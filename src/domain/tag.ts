@@ -1,3 +1,4 @@
+import { CodedError } from './errors';
 import { MAX_TAG_NAME_LENGTH } from './limits';
 import { createRequiredTextSchema, isBlank, normalizeSingleLine } from './text-schema';
 
@@ -5,6 +6,12 @@ export interface JournalTag {
 	readonly id: string;
 	readonly name: string;
 }
+
+export interface TagUsage extends JournalTag {
+	readonly eventCount: number;
+}
+
+export class TagError extends CodedError<'tagNameTaken'> {}
 
 /** Maps " Summer ", "SUMMER" and "#summer" to "summer". */
 export function normalizeTagName(text: string): string {

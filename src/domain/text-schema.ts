@@ -1,8 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-export type TextIssue = 'blank' | 'tooLong';
-
 /** SQLite bindings truncate a string at its first NUL. */
 function removeNulCharacters(text: string): string {
 	return text.replaceAll('\0', '');
@@ -23,7 +21,7 @@ export function isBlank(text: string): boolean {
 	return !/[^\s\u200B-\u200F\u2060]/.test(text);
 }
 
-/** `maxLength` counts grapheme clusters. Each issue's message is a `TextIssue`. */
+/** `maxLength` counts grapheme clusters. */
 export function createTextSchema(
 	maxLength: number,
 	normalizeText = normalizeSingleLine,
@@ -31,16 +29,18 @@ export function createTextSchema(
 	return z
 		.string()
 		.overwrite(normalizeText)
-		.refine((text) => text.length <= maxLength || countGraphemes(text) <= maxLength, 'tooLong');
+		.refine(
+			(text) => text.length <= maxLength || countGraphemes(text) <= maxLength,
+			`must have at most ${maxLength} grapheme clusters`,
+		);
 }
 
 export function createRequiredTextSchema(
 	maxLength: number,
 	normalizeText = normalizeSingleLine,
 ): z.ZodString {
-	return createTextSchema(maxLength, normalizeText).refine((text) => !isBlank(text), 'blank');
-}
-
-export function findTextIssue(schema: z.ZodString, text: string): TextIssue | null {
-	return (schema.safeParse(text).error?.issues[0]?.message as TextIssue | undefined) ?? null;
+	return createTextSchema(maxLength, normalizeText).refine(
+		(text) => !isBlank(text),
+		'must not be blank',
+	);
 }

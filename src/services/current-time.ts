@@ -1,4 +1,4 @@
-import type { WallClockDateTime } from '@/domain/calendar-date';
+import { getCalendarDate, type CalendarDate, type WallClockDateTime } from '@/domain/calendar-date';
 import { convertInstantToWallClock } from '@/domain/time-zone';
 import type { Clock } from '@/platform/clock';
 
@@ -9,4 +9,8 @@ export function getCurrentInstant(clock: Clock): string {
 
 export function getCurrentDateTime(clock: Clock): WallClockDateTime {
 	return convertInstantToWallClock(clock.getEpochMs(), clock.getTimeZone());
+}
+
+export function getCurrentDate(clock: Clock): CalendarDate {
+	return getCalendarDate(getCurrentDateTime(clock));
 }

@@ -16,7 +16,7 @@ import { ColourDot } from '../ui/colour-dot';
 const MAX_DOT_COUNT = 4;
 
 export interface DaySelection {
-	readonly selectedDate: CalendarDate;
+	readonly selectedDate: CalendarDate | null;
 	readonly onSelectDate: (date: CalendarDate) => void;
 	readonly markers?: DayMarkers;
 }

@@ -128,7 +128,9 @@ export function MonthCalendar({
 }
 
 /** A `MonthCalendar` that opens on the selected date and tracks the visible month itself. */
-export function DatePicker(props: DaySelection): ReactNode {
+export function DatePicker(
+	props: DaySelection & { readonly selectedDate: CalendarDate },
+): ReactNode {
 	const [month, setMonth] = useState(props.selectedDate);
 	return <MonthCalendar {...props} month={month} onChangeMonth={setMonth} />;
 }

@@ -15,6 +15,7 @@ import { useEventDeletion } from './use-event-deletion';
 import { PhotoCarousel } from '../photos/photo-carousel';
 import { PhotoDetails } from '../photos/photo-details';
 import { PlaceSection } from '../places/place-section';
+import { ReminderSection } from '../reminders/reminder-section';
 import { AppText } from '../ui/app-text';
 
 export function DetailScreen(): ReactNode {
@@ -57,6 +58,7 @@ export function DetailScreen(): ReactNode {
 			{photo && <PhotoDetails photo={photo} />}
 			<PlaceSection event={event} />
 			<EventAttributes event={event} />
+			<ReminderSection event={event} />
 		</DetailFrame>
 	);
 }

@@ -8,6 +8,9 @@ import { usePlatform } from '@/providers/platform-provider';
 import { DateField } from './date-field';
 import { DisplayOptions } from './display-options';
 import { EditorHeader } from './editor-header';
+import { GroupField } from './group-field';
+import { PeopleField } from './people-field';
+import { ReminderField } from './reminder-field';
 import { SaveErrorNotice } from './save-error-notice';
 import { TagsField } from './tags-field';
 import { NotesField, TitleField } from './text-fields';
@@ -49,7 +52,10 @@ export function EditorForm({ session }: DraftFieldProps): ReactNode {
 					<RowGroup>
 						<DateField session={session} />
 						<PlaceField session={session} />
+						<GroupField session={session} />
 						<TagsField session={session} />
+						<PeopleField session={session} />
+						<ReminderField session={session} />
 					</RowGroup>
 					<NotesField session={session} />
 					<DisplayOptions session={session} />

@@ -1,12 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { EventSummary } from '@/domain/event';
 import type { PagedQuery } from '@/hooks/use-journal-query';
 
 import { EventRow } from './event-row';
 import { ListHeading } from './list-heading';
-import { LIST_CONTENT_STYLE } from '../layout/floating-add-button';
+import { useListProps } from './use-list-props';
 import { QueryBoundary } from '../ui/status-message';
 
 interface EventListProps<Item> {
@@ -19,9 +19,6 @@ interface EventListProps<Item> {
 	readonly scrollResetKey?: string;
 }
 
-// With anchoring, a row inserted at the start would be placed above the visible area.
-const SCROLL_ANCHORING = { disabled: true };
-
 export function EventList<Item extends EventSummary>({
 	query,
 	getHeading,
@@ -29,12 +26,9 @@ export function EventList<Item extends EventSummary>({
 	emptyState,
 	scrollResetKey,
 }: EventListProps<Item>): ReactNode {
-	const listRef = useRef<FlashListRef<Item>>(null);
-	useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
-
 	return (
 		<FlashList
-			ref={listRef}
+			{...useListProps<Item>(scrollResetKey)}
 			data={query.items}
 			keyExtractor={(item) => item.id}
 			renderItem={({ item, index }) => {
@@ -50,8 +44,6 @@ export function EventList<Item extends EventSummary>({
 			}}
 			onEndReached={query.loadNextPage}
 			onEndReachedThreshold={2}
-			maintainVisibleContentPosition={SCROLL_ANCHORING}
-			contentContainerStyle={LIST_CONTENT_STYLE}
 			ListHeaderComponent={header}
 			ListFooterComponent={
 				<QueryBoundary query={query}>

@@ -17,6 +17,7 @@ import { RestoreButton } from '../backup/restore-button';
 import { FloatingAddButton } from '../layout/floating-add-button';
 import { openNewEventEditor } from '../layout/navigation-actions';
 import { TitledScreen } from '../layout/screen-frame';
+import { JournalPermissionBanner } from '../reminders/permission-banner';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { StatusMessage } from '../ui/status-message';
@@ -85,6 +86,7 @@ export function TimelineScreen(): ReactNode {
 					<>
 						<DraftOffers />
 						<BackupNotice />
+						<JournalPermissionBanner />
 					</>
 				}
 				emptyState={<EmptyTimeline filter={filter} />}

@@ -6,10 +6,10 @@ import { events } from '@/db/schema';
 import { getNextAnniversary } from '@/domain/anniversary';
 import { getCalendarDate, replaceCalendarDate, type CalendarDate } from '@/domain/calendar-date';
 import type { EventSummary } from '@/domain/event';
-import { createEventPage, PAGE_SIZE, type EventCursor, type ResultPage } from '@/domain/pagination';
+import { PAGE_SIZE, type EventCursor, type ResultPage } from '@/domain/pagination';
 
 import type { JournalHandle } from '../journal';
-import { selectEventSummaries } from './event-summary-query';
+import { selectSummaryPage } from './event-summary-query';
 
 export interface CounterItem extends EventSummary {
 	/** The next anniversary of a past event with a yearly reminder; otherwise the event's date. */
@@ -92,14 +92,9 @@ export function listCounterPage(
 				)),
 			);
 		}
-		const page = createEventPage(keys);
-		const summaries = await selectEventSummaries(executor, page.items);
-		return {
-			...page,
-			items: summaries.map((summary, index) => ({
-				...summary,
-				targetDate: getCalendarDate((page.items[index] ?? summary).occurredAt),
-			})),
-		};
+		return selectSummaryPage(
+			executor,
+			keys.map((key) => ({ ...key, targetDate: getCalendarDate(key.occurredAt) })),
+		);
 	});
 }

@@ -4,6 +4,7 @@ import type { QueryExecutor } from '@/db/database';
 import { IS_ACTIVE_EVENT, isInList } from '@/db/predicates';
 import { events, groups, photos } from '@/db/schema';
 import type { EventSummary } from '@/domain/event';
+import { createEventPage, type EventCursor, type ResultPage } from '@/domain/pagination';
 
 /** Requires a left join of `groups`. */
 export const EVENT_SUMMARY_COLUMNS = {
@@ -25,10 +26,10 @@ export const EVENT_SUMMARY_COLUMNS = {
  * Returns the active events among `keys`, in the same order. Lists select their keys from a
  * covering index first, so that only the rows of one page are read.
  */
-export async function selectEventSummaries(
+export async function selectEventSummaries<Key extends { readonly id: string }>(
 	executor: QueryExecutor,
-	keys: readonly { readonly id: string }[],
-): Promise<EventSummary[]> {
+	keys: readonly Key[],
+): Promise<(Key & EventSummary)[]> {
 	if (keys.length === 0) return [];
 	const eventIds = keys.map(({ id }) => id);
 	const rows = await executor
@@ -37,5 +38,17 @@ export async function selectEventSummaries(
 		.leftJoin(groups, eq(groups.id, events.groupId))
 		.where(and(isInList(events.id, eventIds), IS_ACTIVE_EVENT));
 	const rowsById = new Map(rows.map((row) => [row.id, row]));
-	return eventIds.flatMap((eventId) => rowsById.get(eventId) ?? []);
+	return keys.flatMap((key) => {
+		const row = rowsById.get(key.id);
+		return row ? { ...key, ...row } : [];
+	});
+}
+
+/** Adds the summary to each key of a page. `keys` must be limited to `PAGE_SIZE + 1`. */
+export async function selectSummaryPage<Key extends EventCursor>(
+	executor: QueryExecutor,
+	keys: readonly Key[],
+): Promise<ResultPage<Key & EventSummary, EventCursor>> {
+	const { items, nextCursor } = createEventPage(keys);
+	return { items: await selectEventSummaries(executor, items), nextCursor };
 }

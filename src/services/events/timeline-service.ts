@@ -4,11 +4,11 @@ import type { QueryExecutor } from '@/db/database';
 import { IS_ACTIVE_EVENT, isOlderThanCursor, isTrue } from '@/db/predicates';
 import { events, eventTags } from '@/db/schema';
 import type { EventSummary } from '@/domain/event';
-import { createEventPage, PAGE_SIZE, type EventCursor, type ResultPage } from '@/domain/pagination';
+import { PAGE_SIZE, type EventCursor, type ResultPage } from '@/domain/pagination';
 import type { TimelineFilter } from '@/domain/timeline-filter';
 
 import type { JournalHandle } from '../journal';
-import { selectEventSummaries } from './event-summary-query';
+import { selectSummaryPage } from './event-summary-query';
 
 function createFilterCondition(filter: TimelineFilter): SQL | undefined {
 	switch (filter.type) {
@@ -52,10 +52,10 @@ export function listTimelinePage(
 	filter: TimelineFilter,
 	cursor: EventCursor | null,
 ): Promise<ResultPage<EventSummary, EventCursor>> {
-	return journal.database.runQuery(async (executor) => {
-		const page = createEventPage(
+	return journal.database.runQuery(async (executor) =>
+		selectSummaryPage(
+			executor,
 			await selectTimelineKeys(executor, filter, cursor, PAGE_SIZE + 1),
-		);
-		return { ...page, items: await selectEventSummaries(executor, page.items) };
-	});
+		),
+	);
 }

@@ -1,0 +1,1 @@
+export { GroupTimelineScreen as default } from '@/components/groups/group-timeline-screen';

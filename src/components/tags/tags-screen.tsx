@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatEventCount } from '@/domain/number-format';
+import type { TagUsage } from '@/domain/tag';
+import { useTagUsage } from '@/hooks/use-tag-queries';
+
+import { TagEditorForm } from './tag-editor-form';
+import { TitledScreen } from '../layout/screen-frame';
+import { ModalSheet } from '../overlays/modal-sheet';
+import { useListProps } from '../timeline/use-list-props';
+import { PressableRow } from '../ui/list-row';
+import { QueryBoundary, StatusMessage } from '../ui/status-message';
+
+export function TagsScreen(): ReactNode {
+	const query = useTagUsage();
+	const [editedTag, setEditedTag] = useState<TagUsage | null>(null);
+	const closeEditor = (): void => setEditedTag(null);
+	return (
+		<TitledScreen title="Manage tags">
+			<FlashList
+				{...useListProps<TagUsage>()}
+				data={query.data}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item }) => (
+					<View className="mb-2 rounded-2xl bg-surface px-4 shadow-surface">
+						<PressableRow
+							icon={Tag}
+							label={item.name}
+							description={formatEventCount(item.eventCount)}
+							onPress={() => setEditedTag(item)}
+						/>
+					</View>
+				)}
+				ListEmptyComponent={
+					<QueryBoundary query={query}>
+						<StatusMessage
+							icon={Tag}
+							title="No tags yet"
+							description="Add tags while you write a memory, and they appear here."
+						/>
+					</QueryBoundary>
+				}
+			/>
+			{editedTag && (
+				<ModalSheet title="Edit tag" closeLabel="Cancel" onClose={closeEditor}>
+					<TagEditorForm tag={editedTag} onClose={closeEditor} />
+				</ModalSheet>
+			)}
+		</TitledScreen>
+	);
+}

@@ -1,0 +1,5 @@
+import { useLocalSearchParams } from 'expo-router';
+
+export function useLinkedSearchQuery(): string {
+	return useLocalSearchParams<{ q?: string }>().q ?? '';
+}
