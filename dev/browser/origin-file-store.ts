@@ -37,13 +37,22 @@ async function deleteEntry(path: string): Promise<void> {
 export const originFileStore: FileStore = {
 	readFile: async (path) => new Uint8Array(await (await openFile(path)).arrayBuffer()),
 	async writeFile(path, bytes) {
+		const writer = await originFileStore.openWriter(path);
+		await writer.appendBytes(bytes);
+		await writer.close();
+	},
+	async openWriter(path) {
 		const [directory, fileName] = await resolveParent(path, true);
 		const stream = await (
 			await directory.getFileHandle(fileName, { create: true })
 		).createWritable();
-		await stream.write(bytes as Uint8Array<ArrayBuffer>);
-		await stream.close();
-		objectUrlsByPath.delete(path);
+		return {
+			appendBytes: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
+			async close() {
+				await stream.close();
+				objectUrlsByPath.delete(path);
+			},
+		};
 	},
 	async moveFile(sourcePath, destinationPath) {
 		await originFileStore.writeFile(

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -16,6 +16,13 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
 	return {
 		readFile: async (path) => new Uint8Array(await readFile(resolvePath(path))),
 		writeFile: async (path, bytes) => writeFile(await prepareDestination(path), bytes),
+		async openWriter(path) {
+			const handle = await open(await prepareDestination(path), 'w');
+			return {
+				appendBytes: (bytes) => handle.appendFile(bytes),
+				close: () => handle.close(),
+			};
+		},
 		moveFile: async (sourcePath, destinationPath) =>
 			rename(resolvePath(sourcePath), await prepareDestination(destinationPath)),
 		deleteFile: (path) => rm(resolvePath(path), { force: true }),

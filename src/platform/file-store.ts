@@ -1,6 +1,11 @@
 /** Emptied each time the journal opens. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+export interface FileWriter {
+	readonly appendBytes: (bytes: Uint8Array) => Promise<void>;
+	readonly close: () => Promise<void>;
+}
+
 /**
  * The app's private storage. Paths are relative and use `/`. Writing and moving create parent
  * directories and replace an existing file. Deleting succeeds when the target does not exist.
@@ -8,6 +13,8 @@ export const TEMPORARY_DIRECTORY = 'temporary';
 export interface FileStore {
 	readonly readFile: (path: string) => Promise<Uint8Array<ArrayBuffer>>;
 	readonly writeFile: (path: string, bytes: Uint8Array) => Promise<void>;
+	/** Creates an empty file, for content that is too large to hold in memory. */
+	readonly openWriter: (path: string) => Promise<FileWriter>;
 	readonly moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;
 	readonly deleteFile: (path: string) => Promise<void>;
 	/** Returns entry names, or an empty array when `directory` does not exist. */

@@ -28,6 +28,13 @@ type RequestConfirmation = (request: ConfirmationRequest) => Promise<boolean>;
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
+const DismissalContext = createContext<(() => void) | null>(null);
+
+/** The returned function declines the open dialog, if any. */
+export function useConfirmationDismissal(): () => void {
+	return useRequiredContext(DismissalContext, 'DismissalContext');
+}
+
 /** The promise resolves to `false` when the dialog is dismissed or another one replaces it. */
 export function useConfirmation(): RequestConfirmation {
 	return useRequiredContext(ConfirmationContext, 'ConfirmationContext');
@@ -54,7 +61,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
 	return (
 		<ConfirmationContext value={requestConfirmation}>
 			<View aria-hidden={pending !== null} collapsable={false} className="flex-1">
-				{children}
+				<DismissalContext value={() => resolvePending(false)}>{children}</DismissalContext>
 			</View>
 			{pending && (
 				<Dialog isOpen animation="disable-all" onOpenChange={() => resolvePending(false)}>

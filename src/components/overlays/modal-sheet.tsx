@@ -23,6 +23,8 @@ interface ModalSheetProps {
 	/** Must unmount the sheet. */
 	readonly onClose: () => void;
 	readonly closeLabel?: string;
+	/** With `false`, a drag or a tap on the backdrop does not close the sheet. */
+	readonly isDismissible?: boolean;
 }
 
 const ANIMATION_CONFIG = { duration: 200 };
@@ -38,6 +40,10 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
 	);
 }
 
+function BlockingBackdrop(): ReactNode {
+	return <View className="absolute inset-0 bg-black/50" />;
+}
+
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
 	return <View style={style} className="pointer-events-none rounded-t-3xl bg-surface" />;
 }
@@ -50,6 +56,7 @@ function SheetBody({
 	title,
 	onClose,
 	closeLabel = 'Done',
+	isDismissible = true,
 	children,
 }: PropsWithChildren<ModalSheetProps>): ReactNode {
 	const { SheetTextInput } = usePlatform();
@@ -69,12 +76,12 @@ function SheetBody({
 				accessible={false}
 				accessibilityRole={null}
 				accessibilityLabel={null}
-				enablePanDownToClose
+				enablePanDownToClose={isDismissible}
 				enableContentPanningGesture={false}
 				keyboardBlurBehavior="restore"
 				topInset={insets.top + 16}
 				animationConfigs={ANIMATION_CONFIG}
-				backdropComponent={SheetBackdrop}
+				backdropComponent={isDismissible ? SheetBackdrop : BlockingBackdrop}
 				backgroundComponent={SheetBackground}
 				handleComponent={SheetHandle}
 				onClose={onClose}

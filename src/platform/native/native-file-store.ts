@@ -20,16 +20,21 @@ export function prepareDestinationFile(path: string): File {
 export const nativeFileStore: FileStore = {
 	readFile: async (path) => new File(getFileUri(path)).bytes(),
 	async writeFile(path, bytes) {
+		const writer = await nativeFileStore.openWriter(path);
+		await writer.appendBytes(bytes).finally(writer.close);
+	},
+	async openWriter(path) {
 		const file = prepareDestinationFile(path);
 		file.create({ overwrite: true });
 		const handle = file.open();
-		try {
-			for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
-				handle.writeBytes(bytes.slice(offset, offset + WRITE_CHUNK_BYTES));
-			}
-		} finally {
-			handle.close();
-		}
+		return {
+			async appendBytes(bytes) {
+				for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+					handle.writeBytes(bytes.slice(offset, offset + WRITE_CHUNK_BYTES));
+				}
+			},
+			close: async () => handle.close(),
+		};
 	},
 	moveFile: async (sourcePath, destinationPath) =>
 		new File(getFileUri(sourcePath)).move(prepareDestinationFile(destinationPath), {
