@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import type { QueryStatus } from '@/hooks/use-journal-query';
+import { useIsLocked } from '@/providers/lock-provider';
 
 import { navigateBack } from '../layout/navigation-actions';
 import { BackButton, ScreenFrame } from '../layout/screen-frame';
@@ -11,7 +12,9 @@ import { QueryBoundary } from '../ui/status-message';
 /** Shown while `query` has no event. Leaves with a toast when the event does not exist. */
 export function MissingEventScreen({ query }: { readonly query: QueryStatus }): ReactNode {
 	const { showToast } = useToasts();
-	const shouldLeave = useIsFocused() && query.status === 'success';
+	const isLocked = useIsLocked();
+	// Behind the lock screen, the toast would expire unseen.
+	const shouldLeave = useIsFocused() && !isLocked && query.status === 'success';
 	const leaveScreen = useEffectEvent(() => {
 		showToast({ message: 'Memory not found' });
 		navigateBack();

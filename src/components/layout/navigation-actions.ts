@@ -7,6 +7,12 @@ export function navigateBack(): void {
 	else router.replace('/');
 }
 
+/** Closes every screen above the tabs and selects the Timeline. */
+export function returnToTimeline(): void {
+	if (router.canDismiss()) router.dismissAll();
+	router.navigate('/');
+}
+
 // `navigate`, unlike `push`, opens one screen after a double tap.
 
 export function openEventDetail(eventId: string): void {

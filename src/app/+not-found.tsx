@@ -1,0 +1,1 @@
+export { UnknownRouteScreen as default } from '@/components/links/unknown-route-screen';
