@@ -1,5 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router';
 
+/** Reads the route's first `q`. `useLocalSearchParams` would decode it again, turning `%41` into `A`. */
 export function useLinkedSearchQuery(): string {
-	return useLocalSearchParams<{ q?: string }>().q ?? '';
+	const params: { readonly q?: string | string[] } | undefined = useRoute().params;
+	return [params?.q].flat()[0] ?? '';
 }

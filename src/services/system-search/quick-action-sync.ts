@@ -1,10 +1,9 @@
 import { dequal } from 'dequal';
 
-import { getCalendarDate } from '@/domain/calendar-date';
 import { createEventShortcutId } from '@/domain/navigation-intent';
 import type { QuickAction, QuickActionRegistry } from '@/platform/launcher-platform';
 
-import { getCurrentDateTime } from '../current-time';
+import { getCurrentDate } from '../current-time';
 import type { JournalHandle } from '../journal';
 import { readPrivacyPolicy } from '../lock/privacy-policy';
 import { startReconciler, type Reconciler } from '../reconciler';
@@ -19,9 +18,8 @@ export const FIXED_QUICK_ACTIONS: readonly QuickAction[] = [
 async function listEventShortcuts(journal: JournalHandle, limit: number): Promise<QuickAction[]> {
 	const { clock, secretStore } = journal.platform;
 	if (limit <= 0 || (await readPrivacyPolicy(secretStore)).isSearchHidden) return [];
-	const today = getCalendarDate(getCurrentDateTime(clock));
 	const shortcutEvents = await journal.database.runQuery((executor) =>
-		selectShortcutEvents(executor, today, limit),
+		selectShortcutEvents(executor, getCurrentDate(clock), limit),
 	);
 	return shortcutEvents.map(({ id, title }) => ({
 		id: createEventShortcutId(id),
