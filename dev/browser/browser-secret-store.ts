@@ -1,9 +1,17 @@
 import type { SecretStore } from '@/platform/secret-store';
 
+import { lockDeviceStore } from '../lock/lock-device-store';
+
 const KEY_PREFIX = 'daymark-secret:';
 
+function openStorage(): Storage {
+	if (lockDeviceStore.getState().secretStore === 'unreadable')
+		throw new Error('The device panel has set secretStore to unreadable');
+	return localStorage;
+}
+
 export const browserSecretStore: SecretStore = {
-	readSecret: async (key) => localStorage.getItem(KEY_PREFIX + key),
-	writeSecret: async (key, value) => localStorage.setItem(KEY_PREFIX + key, value),
-	deleteSecret: async (key) => localStorage.removeItem(KEY_PREFIX + key),
+	readSecret: async (key) => openStorage().getItem(KEY_PREFIX + key),
+	writeSecret: async (key, value) => openStorage().setItem(KEY_PREFIX + key, value),
+	deleteSecret: async (key) => openStorage().removeItem(KEY_PREFIX + key),
 };

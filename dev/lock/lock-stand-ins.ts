@@ -1,15 +1,13 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { LockPlatform } from '@/platform/lock-platform';
 
+import { lockDeviceStore } from './lock-device-store';
+import { showSimulatedPrompt } from './simulated-prompt';
 import { clockStore } from '../browser/browser-clock';
-import { createPersistedStore } from '../browser/persisted-store';
 
-export const BIOMETRIC_MODES = ['absent', 'unenrolled', 'succeed', 'fail'] as const;
-export const SCREEN_LOCK_MODES = ['absent', 'succeed', 'fail'] as const;
-
-export const lockDeviceStore = createPersistedStore('lock', {
-	biometrics: 'succeed' as (typeof BIOMETRIC_MODES)[number],
-	screenLock: 'succeed' as (typeof SCREEN_LOCK_MODES)[number],
-});
+/** What the app has asked of the system since its launch. */
+export const lockRequestStore = createStore(() => ({ isPreviewHidden: false, promptCount: 0 }));
 
 export const lockStandIns: LockPlatform = {
 	authenticator: {
@@ -19,12 +17,24 @@ export const lockStandIns: LockPlatform = {
 			return { availability: isEnrolled ? 'available' : biometrics, method: 'unspecified' };
 		},
 		hasScreenLock: async () => lockDeviceStore.getState().screenLock !== 'absent',
-		async authenticateUser({ isScreenLockAccepted }) {
+		async authenticateUser({ promptText, isScreenLockAccepted }) {
 			const { biometrics, screenLock } = lockDeviceStore.getState();
+			lockRequestStore.setState(({ promptCount }) => ({ promptCount: promptCount + 1 }));
+			await showSimulatedPrompt(
+				`${isScreenLockAccepted ? 'Screen lock' : 'Biometric'} prompt: ${promptText}`,
+			);
 			return (isScreenLockAccepted ? screenLock : biometrics) === 'succeed';
 		},
 	},
-	screenCaptureBlocker: { setEnabled: async () => undefined },
-	getUptimeMs: () => performance.timeOrigin + performance.now() + clockStore.getState().skippedMs,
+	screenCaptureBlocker: {
+		setEnabled: async (isPreviewHidden) => lockRequestStore.setState({ isPreviewHidden }),
+	},
+	getUptimeMs: () =>
+		performance.timeOrigin +
+		performance.now() +
+		clockStore.getState().skippedMs -
+		lockDeviceStore.getState().bootTimeMs,
 	generateRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+	// The browser's stand-ins write nothing outside the `FileStore`.
+	clearCacheDirectory: async () => undefined,
 };

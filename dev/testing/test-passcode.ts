@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import type { JournalHandle } from '@/services/journal';
-import { writeLockState } from '@/services/lock/lock-state';
+import { createLockState, writeLockState } from '@/services/lock/lock-state';
 import { hashPasscode } from '@/services/lock/passcode-hash';
 import type { PrivacyPolicy } from '@/services/lock/privacy-policy';
 
@@ -11,12 +11,7 @@ export async function setTestPasscode(
 	policy: Partial<PrivacyPolicy> = {},
 ): Promise<void> {
 	await writeLockState(journal.platform.secretStore, {
-		passcode: await hashPasscode('1234', randomBytes),
-		isBiometricUnlockEnabled: false,
-		isSearchHidden: true,
-		areTitlesHidden: true,
-		failedAttemptCount: 0,
-		lastFailureUptimeMs: 0,
+		...createLockState(await hashPasscode('1234', randomBytes)),
 		...policy,
 	});
 	journal.changes.emit({ type: 'privacy' });

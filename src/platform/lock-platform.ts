@@ -32,4 +32,6 @@ export interface LockPlatform {
 	readonly getUptimeMs: () => number;
 	/** Cryptographically secure. */
 	readonly generateRandomBytes: (byteCount: number) => Uint8Array;
+	/** Deletes the copies that system pickers and the PDF renderer leave outside the `FileStore`. */
+	readonly clearCacheDirectory: () => Promise<void>;
 }

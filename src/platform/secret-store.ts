@@ -1,8 +1,8 @@
-export const SECRET_KEYS = ['lockState', 'installationId', 'pendingErase'] as const;
+export const SECRET_KEYS = ['lockState', 'installationId'] as const;
 
 export type SecretKey = (typeof SECRET_KEYS)[number];
 
-/** Device-only storage that no backup includes. */
+/** The system's secure storage, which the journal's backups never include. */
 export interface SecretStore {
 	/** Resolves to `null` only when the key is absent; rejects when the store is unreadable. */
 	readonly readSecret: (key: SecretKey) => Promise<string | null>;

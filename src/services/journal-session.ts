@@ -6,6 +6,7 @@ import type { DevicePlatform } from '@/platform/device-platform';
 import type { JournalHandle } from './journal';
 import { openJournal } from './journal-startup';
 import { startJournalTasks } from './journal-tasks';
+import { finishPendingErase } from './lock/journal-erase';
 
 export type JournalSessionState =
 	| { readonly status: 'opening' }
@@ -28,6 +29,7 @@ export function createJournalSession(platform: DevicePlatform): JournalSession {
 
 	async function openAndPublish(): Promise<void> {
 		try {
+			await finishPendingErase(platform);
 			const journal = await openJournal(platform);
 			startJournalTasks(journal, platform);
 			store.setState({ status: 'open', journal }, true);

@@ -7,5 +7,9 @@ import type { SecretStore } from '../secret-store';
 export const nativeSecretStore: SecretStore = {
 	readSecret: (key) => getItemAsync(key),
 	writeSecret: (key, value) => setItemAsync(key, value),
-	deleteSecret: (key) => deleteItemAsync(key),
+	async deleteSecret(key) {
+		await deleteItemAsync(key);
+		// On iOS, `deleteItemAsync` resolves even when the keychain refuses the deletion.
+		if ((await getItemAsync(key)) !== null) throw new Error(`Secret ${key} was not deleted`);
+	},
 };

@@ -18,6 +18,18 @@ const lockStateSchema = z.object({
 
 export type LockState = Readonly<z.infer<typeof lockStateSchema>>;
 
+export const NO_FAILED_ATTEMPTS = { failedAttemptCount: 0, lastFailureUptimeMs: 0 };
+
+export function createLockState(passcode: LockState['passcode']): LockState {
+	return {
+		passcode,
+		isBiometricUnlockEnabled: false,
+		isSearchHidden: true,
+		areTitlesHidden: true,
+		...NO_FAILED_ATTEMPTS,
+	};
+}
+
 /** Resolves to `null` without a passcode. Rejects when the store or its value is unreadable. */
 export async function readLockState(secretStore: SecretStore): Promise<LockState | null> {
 	const json = await secretStore.readSecret('lockState');

@@ -1,5 +1,7 @@
 import { requireNativeModule } from 'expo';
 import { getRandomValues } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 
 import type { LockPlatform } from '@/platform/lock-platform';
 
@@ -13,5 +15,9 @@ export function createLockAdapters(): LockPlatform {
 		screenCaptureBlocker: nativeScreenCaptureBlocker,
 		getUptimeMs: () => monotonicClock.getUptimeMs(),
 		generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+		async clearCacheDirectory() {
+			const entries = Paths.cache.list();
+			await Promise.all(entries.map(({ uri }) => deleteAsync(uri, { idempotent: true })));
+		},
 	};
 }

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+
+import { convertInstantToWallClock } from '@/domain/time-zone';
+import { useDateFormatter } from '@/providers/clock-provider';
+import { useJournalSessionState } from '@/providers/journal-provider';
+import { usePlatform } from '@/providers/platform-provider';
+import { readSettings, type JournalSettings } from '@/services/settings-service';
+
+/** Says what could be restored after an erase. The lock is outside the journal's query cache. */
+export function useBackupSummary(): string {
+	const { clock } = usePlatform();
+	const journalState = useJournalSessionState();
+	const formatDate = useDateFormatter();
+	const [settings, setSettings] = useState<JournalSettings | 'loading' | 'unreadable'>('loading');
+
+	useEffect(() => {
+		if (journalState.status !== 'open') return;
+		readSettings(journalState.journal).then(setSettings, () => setSettings('unreadable'));
+	}, [journalState]);
+
+	if (journalState.status === 'failed' || settings === 'unreadable')
+		return "Daymark couldn't check whether there is a backup. Without one, your memories will be gone for good.";
+	if (settings === 'loading') return 'Checking for a backup…';
+	if (settings.lastBackupAt === null)
+		return 'There is no backup. Your memories will be gone for good.';
+	const backupTime = convertInstantToWallClock(
+		Date.parse(settings.lastBackupAt),
+		clock.getTimeZone(),
+	);
+	return `Your last backup is from ${formatDate(backupTime, 'longDate')} at ${formatDate(backupTime, 'time')}. It stays in the cloud for you to restore; anything newer will be lost.`;
+}
