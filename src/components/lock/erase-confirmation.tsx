@@ -1,5 +1,5 @@
-import Cloud from 'lucide-react-native/icons/cloud';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Cloud from 'lucide-react-native/icons/cloud';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';

@@ -3,6 +3,9 @@ import type { DevicePlatform } from '@/platform/device-platform';
 import type { FileStore } from '@/platform/file-store';
 import { SECRET_KEYS } from '@/platform/secret-store';
 
+import { clearSystemSearchIndex } from '../system-search/system-search-sync';
+import { clearWatchPayload } from '../watch/watch-sync';
+
 /** A file, unlike a secret, is readable at every launch and does not outlive the installation. */
 const ERASE_MARKER_PATH = 'erase-pending';
 
@@ -14,7 +17,14 @@ export function markErasePending(fileStore: FileStore): Promise<void> {
 }
 
 async function deleteSystemCopies(platform: DevicePlatform): Promise<void> {
-	await platform.clearCacheDirectory().catch(platform.reportError);
+	const { notificationScheduler, reportError } = platform;
+	await notificationScheduler.cancelAll();
+	await notificationScheduler.dismissDelivered();
+	// These can fail permanently on a phone, which must not make the app unusable. The reconcilers
+	// of the empty journal repeat the first two.
+	await clearSystemSearchIndex(platform).catch(reportError);
+	await clearWatchPayload(platform).catch(reportError);
+	await platform.clearCacheDirectory().catch(reportError);
 }
 
 /** Requires that the journal is closed. Every step is idempotent, so a failed call can be repeated. */
