@@ -12,7 +12,7 @@ const TITLES = {
 	set: 'Set passcode',
 	change: 'Change passcode',
 	remove: 'Remove passcode',
-	enableBiometrics: "Confirm it's you",
+	enableBiometrics: 'Biometrics',
 };
 
 export type PasscodeTask = keyof typeof TITLES;
@@ -28,41 +28,30 @@ export function PasscodeSheet({ task, onClose }: PasscodeSheetProps): ReactNode 
 	const { showToast, reportFailure } = useToasts();
 	const [authorization, setAuthorization] = useState<PasscodeAuthorization | null>(null);
 
-	/** `outcome` resolves to the toast's message. */
-	function finishTask(outcome: Promise<string>): void {
-		const operation = outcome.then((message) => showToast({ message }));
+	function finishTask(operation: Promise<void>): void {
 		void reportFailure("Couldn't save that change", operation).then(onClose);
+	}
+
+	async function enableBiometrics(granted: PasscodeAuthorization): Promise<void> {
+		if (!(await granted.enableBiometricUnlock()))
+			showToast({ message: "Your phone didn't confirm it's you" });
+	}
+
+	async function savePasscode(passcode: string): Promise<void> {
+		if (!authorization) return createPasscode(lock, passcode);
+		await authorization.changePasscode(passcode);
+		showToast({ message: 'Passcode changed' });
 	}
 
 	function handleVerified(granted: PasscodeAuthorization): void {
 		if (task === 'change') setAuthorization(granted);
-		else if (task === 'remove')
-			finishTask(granted.removePasscode().then(() => 'Passcode removed'));
-		else {
-			finishTask(
-				granted
-					.enableBiometricUnlock()
-					.then((isEnabled) =>
-						isEnabled
-							? 'Biometric unlock is on'
-							: 'Not recognised. Biometric unlock is still off.',
-					),
-			);
-		}
-	}
-
-	function savePasscode(passcode: string): void {
-		finishTask(
-			authorization
-				? authorization.changePasscode(passcode).then(() => 'Passcode changed')
-				: createPasscode(lock, passcode).then(() => 'Passcode set'),
-		);
+		else finishTask(task === 'remove' ? granted.removePasscode() : enableBiometrics(granted));
 	}
 
 	return (
 		<ModalSheet title={TITLES[task]} closeLabel="Cancel" onClose={onClose}>
 			{task === 'set' || authorization ? (
-				<NewPasscodeForm onSubmit={savePasscode} />
+				<NewPasscodeForm onSubmit={(passcode) => finishTask(savePasscode(passcode))} />
 			) : (
 				lockState && (
 					<CurrentPasscodeForm
