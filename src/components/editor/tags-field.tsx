@@ -8,7 +8,7 @@ import { MAX_TAG_NAME_LENGTH } from '@/domain/limits';
 import { normalizeSearchText } from '@/domain/search-normalization';
 import { normalizeTagName, tagNameSchema } from '@/domain/tag';
 import { useDraftValue, type DraftFieldProps } from '@/hooks/use-draft-value';
-import { useTagUsage } from '@/hooks/use-tag-queries';
+import { useUsedTags } from '@/hooks/use-tag-queries';
 
 import { SheetRow } from '../overlays/sheet-row';
 import { ChoiceChip } from '../ui/choice-chip';
@@ -22,7 +22,7 @@ function TagsForm({ session }: DraftFieldProps): ReactNode {
 	const text = useStore(session.store, ({ draft }) => draft.pendingTagText);
 	const isTextValid = tagNameSchema.safeParse(text).success;
 	const searchText = normalizeSearchText(normalizeTagName(text));
-	const suggestions = (useTagUsage().data ?? [])
+	const suggestions = (useUsedTags().data ?? [])
 		.map(({ name }) => name)
 		.filter(
 			(name) => !tagNames.includes(name) && normalizeSearchText(name).includes(searchText),

@@ -37,6 +37,7 @@ interface PlanOptions {
 function selectEnabledRules(executor: QueryExecutor): Promise<StoredRule[]> {
 	const { id, eventId, kind, offsetDays, timeOfDay } = reminders;
 	// SQLite never reorders a cross join, so the smaller table stays the outer loop.
+	// The fixed order keeps simultaneous occurrences from displacing each other at the limit.
 	return executor
 		.select({
 			reminderId: id,
@@ -48,7 +49,8 @@ function selectEnabledRules(executor: QueryExecutor): Promise<StoredRule[]> {
 		})
 		.from(reminders)
 		.crossJoin(events)
-		.where(and(eq(events.id, eventId), isTrue(reminders.enabled), IS_ACTIVE_EVENT));
+		.where(and(eq(events.id, eventId), isTrue(reminders.enabled), IS_ACTIVE_EVENT))
+		.orderBy(eventId, id);
 }
 
 function listEarliestOccurrences(
