@@ -8,6 +8,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import type { DevicePlatform } from '@/platform/device-platform';
 import { JournalSessionContext } from '@/providers/journal-provider';
+import { PendingIntentProvider } from '@/providers/pending-intent-provider';
 import { PlatformContext } from '@/providers/platform-provider';
 import { createJournalSession, type JournalSession } from '@/services/journal-session';
 
@@ -18,7 +19,9 @@ export function registerApp(platform: DevicePlatform): JournalSession {
 	registerRootComponent(() => (
 		<PlatformContext value={platform}>
 			<JournalSessionContext value={session}>
-				<ExpoRoot context={ctx} />
+				<PendingIntentProvider>
+					<ExpoRoot context={ctx} />
+				</PendingIntentProvider>
 			</JournalSessionContext>
 		</PlatformContext>
 	));

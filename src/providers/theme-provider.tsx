@@ -33,6 +33,8 @@ function createCssVariables(palette: ThemePalette): Record<string, string> {
 		'--overlay': palette.surface,
 		'--default': palette.control,
 		'--border': palette.border,
+		// A ghost button parses this variable, and its parser does not support `color-mix()`.
+		'--color-default-hover': palette.border,
 		'--accent': palette.accent,
 		'--accent-foreground': palette.accentForeground,
 		'--danger': palette.danger,

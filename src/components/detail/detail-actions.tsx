@@ -8,8 +8,8 @@ import type { EventDetail } from '@/domain/event';
 import { useJournal } from '@/providers/journal-provider';
 import { updateEvent } from '@/services/events/event-service';
 
-import { openEventEditor } from '../layout/navigation-actions';
 import { BackButton } from '../layout/screen-frame';
+import { useEventEditorOpener } from '../links/use-event-editor-opener';
 import { useToasts } from '../overlays/use-toasts';
 import { SharePdfButton } from '../pdf/share-pdf-button';
 import { IconButton } from '../ui/icon-button';
@@ -21,6 +21,7 @@ interface DetailActionsProps {
 
 export function DetailActions({ event, onDelete }: DetailActionsProps): ReactNode {
 	const journal = useJournal();
+	const openEventEditor = useEventEditorOpener();
 	const { reportFailure } = useToasts();
 
 	function toggleStar(): void {

@@ -38,8 +38,12 @@ export function ScreenFrame({
 	);
 }
 
-export function BackButton(): ReactNode {
-	return <IconButton label="Back" icon={ChevronLeft} onPress={navigateBack} />;
+export function BackButton({
+	onPress = navigateBack,
+}: {
+	readonly onPress?: () => void;
+}): ReactNode {
+	return <IconButton label="Back" icon={ChevronLeft} onPress={onPress} />;
 }
 
 interface TitledScreenProps {
@@ -47,18 +51,20 @@ interface TitledScreenProps {
 	/** A tab has a larger title and no Back button. */
 	readonly isTab?: boolean;
 	readonly headerActions?: ReactNode;
+	readonly onBack?: () => void;
 }
 
 export function TitledScreen({
 	title,
 	isTab,
 	headerActions,
+	onBack,
 	children,
 }: PropsWithChildren<TitledScreenProps>): ReactNode {
 	const { headerForeground } = usePalette();
 	const header = (
 		<>
-			{!isTab && <BackButton />}
+			{!isTab && <BackButton onPress={onBack} />}
 			<AppText
 				role="heading"
 				variant={isTab ? 'pageTitle' : 'sheetTitle'}

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
+import { useIsLocked } from '@/providers/lock-provider';
 import { useRequiredContext } from '@/providers/use-required-context';
 
 import { TextButton } from '../ui/text-button';
@@ -41,6 +42,7 @@ export function useConfirmation(): RequestConfirmation {
 }
 
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
+	const isLocked = useIsLocked();
 	const [pending, setPending] = useState<PendingConfirmation | null>(null);
 
 	const requestConfirmation = useCallback<RequestConfirmation>((request) => {
@@ -63,7 +65,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
 			<View aria-hidden={pending !== null} collapsable={false} className="flex-1">
 				<DismissalContext value={() => resolvePending(false)}>{children}</DismissalContext>
 			</View>
-			{pending && (
+			{pending && !isLocked && (
 				<Dialog isOpen animation="disable-all" onOpenChange={() => resolvePending(false)}>
 					{/* On iOS, a full-window overlay would be drawn above the lock screen. */}
 					<Dialog.Portal disableFullWindowOverlay>

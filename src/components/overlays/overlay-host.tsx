@@ -18,7 +18,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 	return (
 		<HeroUINativeProvider config={HEROUI_CONFIG}>
 			<ConfirmationProvider>
-				<ToastProvider>
+				<ToastProvider isModalOpen={modalCount > 0}>
 					<ModalCountContext value={setModalCount}>
 						<PortalProvider>
 							<View

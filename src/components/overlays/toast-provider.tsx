@@ -2,6 +2,8 @@ import { createContext, useEffect, useState, type PropsWithChildren, type ReactN
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLocked } from '@/providers/lock-provider';
+
 import { AppText } from '../ui/app-text';
 import type { ButtonAction } from '../ui/text-button';
 
@@ -17,20 +19,24 @@ export interface ToastContent {
 
 export const ToastContext = createContext<((toast: ToastContent) => void) | null>(null);
 
-/** Shows one toast at a time, above the tab bar and beside the floating button. */
-export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+/** Shows one toast at a time: beside the floating button, or at the top while a sheet is open. */
+export function ToastProvider({
+	isModalOpen,
+	children,
+}: PropsWithChildren<{ readonly isModalOpen: boolean }>): ReactNode {
+	const isLocked = useIsLocked();
 	const insets = useSafeAreaInsets();
 	const [toast, setToast] = useState<ToastContent | null>(null);
 
 	useEffect(() => {
-		if (!toast) return undefined;
+		if (!toast || isLocked) return undefined;
 		AccessibilityInfo.announceForAccessibility(`${toast.message} ${toast.description ?? ''}`);
 		const timer = setTimeout(
 			() => setToast(null),
 			toast.action || toast.description ? LONG_DURATION_MS : SHORT_DURATION_MS,
 		);
 		return () => clearTimeout(timer);
-	}, [toast]);
+	}, [toast, isLocked]);
 
 	function runAction(): void {
 		setToast(null);
@@ -45,7 +51,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 					role="status"
 					className="absolute right-24 left-4 min-h-14 flex-row items-center rounded-2xl bg-foreground"
 					style={{
-						bottom: insets.bottom + TAB_BAR_CLEARANCE,
+						...(isModalOpen
+							? { top: insets.top + 8 }
+							: { bottom: insets.bottom + TAB_BAR_CLEARANCE }),
 						pointerEvents: toast.action ? 'auto' : 'none',
 					}}
 				>
