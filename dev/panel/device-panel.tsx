@@ -38,7 +38,7 @@ export function DevicePanel({ session }: { readonly session: JournalSession }): 
 					<LauncherPanel />
 					<ReminderPanel />
 					<WatchPanel />
-					<BackupPanel {...{ session }} />
+					<BackupPanel session={session} />
 				</div>
 			)}
 		</>
