@@ -42,3 +42,18 @@ export function backgroundApp(page: Page, durationSeconds = 120) {
 		await pressButton(panel, 'Background the app');
 	});
 }
+
+export function getBiometricSwitch(app: Locator) {
+	return app.getByRole('switch', { name: 'Unlock with biometrics' });
+}
+
+/** Starts and ends on Settings. */
+export async function enableBiometrics(app: Locator) {
+	await getBiometricSwitch(app).click();
+	await enterPasscode(app);
+	await expect(getBiometricSwitch(app)).toBeChecked();
+}
+
+export async function enterWrongPasscodes(app: Locator, attemptCount: number) {
+	for (let index = 0; index < attemptCount; index++) await enterPasscode(app, '1111');
+}

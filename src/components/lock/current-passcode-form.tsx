@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useLockSession } from '@/providers/lock-provider';
+import { refreshLockSession } from '@/services/lock/lock-session';
 import type { LockState } from '@/services/lock/lock-state';
 import { verifyPasscode, type PasscodeAuthorization } from '@/services/lock/passcode-service';
 
@@ -46,7 +47,9 @@ export function CurrentPasscodeForm({
 			if (authorization) return onVerified?.(authorization);
 			setErrorMessage('Wrong passcode. Try again.');
 		} catch {
-			setErrorMessage("Couldn't use your phone's secure storage. Try again.");
+			// An unreadable store leads to the Retry screen, so the message describes a failed write.
+			await refreshLockSession(lock);
+			setErrorMessage("Couldn't check the passcode. Free some storage and try again.");
 		}
 		setValue('');
 	}
