@@ -3,10 +3,9 @@ import './watch-panel.css';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { getCalendarDate } from '@/domain/calendar-date';
 import { createDateFormatter } from '@/domain/date-format';
 import { calculateDayCounter } from '@/domain/day-counter';
-import { getCurrentDateTime } from '@/services/current-time';
+import { getCurrentDate } from '@/services/current-time';
 
 import { listWatchSections } from './watch-sections';
 import { updateWatchState, WATCH_CONNECTION_STATES, watchStore } from './watch-stand-ins';
@@ -18,7 +17,7 @@ import { PanelSection, PanelSelect } from '../panel/panel-controls';
 export function WatchPanel(): ReactNode {
 	useStore(clockStore);
 	const { connectionState, receivedJson } = useStore(watchStore);
-	const today = getCalendarDate(getCurrentDateTime(browserClock));
+	const today = getCurrentDate(browserClock);
 	const formatDate = createDateFormatter(getBrowserRegionalPreferences());
 	const formatDayCount = (occurredAt: string): string =>
 		calculateDayCounter({ occurredAt, hasYearlyReminder: false }, today).text;

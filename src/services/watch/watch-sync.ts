@@ -1,7 +1,6 @@
-import { getCalendarDate } from '@/domain/calendar-date';
 import type { WatchPlatform } from '@/platform/watch-platform';
 
-import { getCurrentDateTime } from '../current-time';
+import { getCurrentDate } from '../current-time';
 import { listCounterPage } from '../events/counter-service';
 import { selectEventSummaries } from '../events/event-summary-query';
 import { selectTimelineKeys } from '../events/timeline-service';
@@ -18,7 +17,7 @@ export async function syncWatchPayload(
 	{ watchTransport }: WatchPlatform,
 ): Promise<void> {
 	const { clock, secretStore } = journal.platform;
-	const today = getCalendarDate(getCurrentDateTime(clock));
+	const today = getCurrentDate(clock);
 	// A whole page, so that the watch can refill its five counters as dates pass.
 	const counterPage = await listCounterPage(journal, today, null);
 	const starredEvents = await journal.database.runQuery(async (executor) =>
