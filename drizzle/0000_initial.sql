@@ -55,10 +55,11 @@ CREATE INDEX `events_timeline` ON `events` (`occurred_at`,`id`,`group_id`,`show_
 CREATE INDEX `events_starred` ON `events` (`starred`,`occurred_at`,`id`) WHERE deleted_at is null and starred = 1;--> statement-breakpoint
 CREATE INDEX `events_anniversary` ON `events` (`has_yearly_reminder`,`show_counter`,`occurred_at`,`id`) WHERE deleted_at is null and show_counter = 1 and has_yearly_reminder = 1;--> statement-breakpoint
 CREATE INDEX `events_group` ON `events` (`group_id`,`deleted_at`,`occurred_at`,`id`);--> statement-breakpoint
-CREATE INDEX `events_search` ON `events` (`occurred_at`,`id`,`normalized_title`,`normalized_place_name`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `events_title_search` ON `events` (`occurred_at`,`id`,`normalized_title`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `events_place_search` ON `events` (`occurred_at`,`id`,`normalized_place_name`) WHERE deleted_at is null and place_name is not null;--> statement-breakpoint
 CREATE INDEX `events_place` ON `events` (`normalized_place_name`,`occurred_at`,`place_name`,`latitude`,`longitude`) WHERE deleted_at is null and normalized_place_name is not null;--> statement-breakpoint
 CREATE INDEX `events_coordinates` ON `events` (`latitude`,`longitude`,`occurred_at`,`id`) WHERE deleted_at is null and latitude is not null;--> statement-breakpoint
-CREATE INDEX `events_deleted` ON `events` (`id`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX `events_deleted` ON `events` (`deleted_at`,`id`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX `events_updated` ON `events` (`updated_at`);--> statement-breakpoint
 CREATE TABLE `groups` (
 	`id` text PRIMARY KEY NOT NULL,

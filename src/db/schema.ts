@@ -71,9 +71,12 @@ export const events = sqliteTable(
 			.on(table.hasYearlyReminder, table.showCounter, table.occurredAt, table.id)
 			.where(sql`${IS_ACTIVE} and show_counter = 1 and has_yearly_reminder = 1`),
 		index('events_group').on(table.groupId, table.deletedAt, table.occurredAt, table.id),
-		index('events_search')
-			.on(table.occurredAt, table.id, table.normalizedTitle, table.normalizedPlaceName)
+		index('events_title_search')
+			.on(table.occurredAt, table.id, table.normalizedTitle)
 			.where(IS_ACTIVE),
+		index('events_place_search')
+			.on(table.occurredAt, table.id, table.normalizedPlaceName)
+			.where(sql`${IS_ACTIVE} and place_name is not null`),
 		index('events_place')
 			.on(
 				table.normalizedPlaceName,
@@ -87,7 +90,7 @@ export const events = sqliteTable(
 			.on(table.latitude, table.longitude, table.occurredAt, table.id)
 			.where(sql`${IS_ACTIVE} and latitude is not null`),
 		index('events_deleted')
-			.on(table.id)
+			.on(table.deletedAt, table.id)
 			.where(sql`deleted_at is not null`),
 		index('events_updated').on(table.updatedAt),
 		check('events_title', sql`title <> ''`),

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { QueryExecutor } from '@/db/database';
@@ -32,18 +32,25 @@ function selectEventMatches(
 	cursor: EventCursor | null,
 ): Promise<SearchKey[]> {
 	const isTitle = field === 'title';
+	// The planner would otherwise scan the narrower timeline index and read every table row.
+	const source = sql`${events} indexed by ${sql.identifier(`events_${field}_search`)}`;
 	return executor
 		.select({
-			occurredAt: events.occurredAt,
-			id: events.id,
-			matchedText: isTitle ? sql<null>`null` : events.placeName,
+			occurredAt: sql<string>`${events.occurredAt}`,
+			id: sql<string>`${events.id}`,
+			matchedText: sql<string | null>`${isTitle ? null : events.placeName}`,
 		})
-		.from(events)
+		.from(source)
 		.where(
 			and(
 				IS_ACTIVE_EVENT,
 				isOlderThanCursor(cursor),
-				containsTerm(isTitle ? events.normalizedTitle : events.normalizedPlaceName, term),
+				isTitle
+					? containsTerm(events.normalizedTitle, term)
+					: and(
+							isNotNull(events.placeName),
+							containsTerm(events.normalizedPlaceName, term),
+						),
 			),
 		)
 		.orderBy(desc(events.occurredAt), desc(events.id))

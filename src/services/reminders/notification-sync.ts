@@ -6,7 +6,7 @@ import type { NotificationScheduler, PendingNotification } from '@/platform/remi
 import type { JournalHandle } from '../journal';
 import { planNotifications, type PlannedNotification } from './notification-plan';
 import { readPrivacyPolicy } from '../lock/privacy-policy';
-import { startReconciler, type Reconciler } from '../reconciler';
+import { startReconciler, type Reconciler, type ReconcileTrigger } from '../reconciler';
 
 function subtractNotifications<Item extends PendingNotification>(
 	items: readonly Item[],
@@ -46,10 +46,10 @@ function storeNotificationIds(
 }
 
 /** Makes the pending notifications match the journal, changing only those that differ. */
-export async function syncNotifications(
+async function syncNotifications(
 	journal: JournalHandle,
 	scheduler: NotificationScheduler,
-): Promise<void> {
+): Promise<PlannedNotification[]> {
 	const { clock, secretStore } = journal.platform;
 	const { areTitlesHidden } = await readPrivacyPolicy(secretStore);
 	const options = {
@@ -70,6 +70,26 @@ export async function syncNotifications(
 		if (isFuture(notification)) await scheduler.schedule(notification);
 	}
 	await storeNotificationIds(journal, planned.filter(isFuture));
+	return planned;
+}
+
+/** False when `triggers` only changed events that have no reminder and no planned notification. */
+async function isPlanAffected(
+	journal: JournalHandle,
+	planned: readonly PlannedNotification[],
+	triggers: readonly ReconcileTrigger[],
+): Promise<boolean> {
+	if (!triggers.every((trigger) => trigger.type === 'events')) return true;
+	const eventIds = triggers.flatMap((trigger) => trigger.eventIds);
+	if (planned.some(({ eventId }) => eventIds.includes(eventId))) return true;
+	const reminderRows = await journal.database.runQuery((executor) =>
+		executor
+			.select({ id: reminders.id })
+			.from(reminders)
+			.where(isInList(reminders.eventId, eventIds))
+			.limit(1),
+	);
+	return reminderRows.length > 0;
 }
 
 export function startNotificationSync(
@@ -80,13 +100,15 @@ export function startNotificationSync(
 		journal.changes.emit({ type: 'reminders' }),
 	);
 	journal.addCloseHandler(async () => unsubscribe());
+	let planned: readonly PlannedNotification[] = [];
 	return startReconciler(journal, async (triggers) => {
+		if (!(await isPlanAffected(journal, planned, triggers))) return;
 		const hasPrivacyChanged = triggers.some(({ type }) => type === 'privacy');
 		if (
 			hasPrivacyChanged &&
 			(await readPrivacyPolicy(journal.platform.secretStore)).areTitlesHidden
 		)
 			await scheduler.dismissDelivered();
-		await syncNotifications(journal, scheduler);
+		planned = await syncNotifications(journal, scheduler);
 	});
 }
