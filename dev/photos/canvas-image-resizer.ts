@@ -1,23 +1,23 @@
 import { fitLongEdge, JPEG_QUALITY, type PixelSize } from '@/domain/photo-size';
 import type { ImageResizer } from '@/platform/image-resizer';
 
+import { decodeImage } from './image-decoder';
+import { createCanvasContext } from './image-orientation';
 import { originFileStore } from '../browser/origin-file-store';
 
 async function encodeJpeg(bitmap: ImageBitmap, { width, height }: PixelSize): Promise<Uint8Array> {
-	const canvas = new OffscreenCanvas(width, height);
-	const context = canvas.getContext('2d');
-	if (!context) throw new Error('OffscreenCanvas has no 2d context');
+	const context = createCanvasContext(width, height);
 	context.fillStyle = 'white';
 	context.fillRect(0, 0, width, height);
 	context.imageSmoothingQuality = 'high';
 	context.drawImage(bitmap, 0, 0, width, height);
-	const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+	const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 	return new Uint8Array(await blob.arrayBuffer());
 }
 
 export const canvasImageResizer: ImageResizer = {
 	async resizeImage(sourceUri, targets) {
-		const bitmap = await createImageBitmap(await (await fetch(sourceUri)).blob());
+		const bitmap = await decodeImage(await (await fetch(sourceUri)).blob());
 		try {
 			for (const { path, maxLongEdge } of targets) {
 				const jpegBytes = await encodeJpeg(bitmap, fitLongEdge(bitmap, maxLongEdge));

@@ -3,6 +3,9 @@ export interface PixelSize {
 	readonly height: number;
 }
 
+export const MAX_SOURCE_MEGABYTES = 200;
+export const MAX_SOURCE_MEGAPIXELS = 250;
+
 export const PHOTO_LONG_EDGE_PIXELS = 2048;
 export const THUMBNAIL_LONG_EDGE_PIXELS = 384;
 /** In 0..1. */

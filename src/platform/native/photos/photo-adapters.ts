@@ -1,7 +1,8 @@
 import type { PhotoPlatform } from '@/platform/photo-platform';
 
 import { nativeImageResizer } from './native-image-resizer';
+import { createNativePhotoPicker } from './native-photo-picker';
 
 export function createPhotoAdapters(): PhotoPlatform {
-	return { imageResizer: nativeImageResizer };
+	return { photoPicker: createNativePhotoPicker(), imageResizer: nativeImageResizer };
 }

@@ -1,0 +1,11 @@
+declare module 'libheif-js/wasm-bundle' {
+	interface HeifImage {
+		is_primary(): boolean;
+		get_width(): number;
+		get_height(): number;
+		display(target: ImageData, onFinish: (result: ImageData | null) => void): void;
+	}
+
+	const libheif: { HeifDecoder: new () => { decode(bytes: Uint8Array): HeifImage[] } };
+	export default libheif;
+}
