@@ -1,12 +1,12 @@
 import { TextInput } from 'react-native';
 
 import type { DevicePlatform } from '@/platform/device-platform';
-import { expoSqlDriver } from '@/platform/native/expo-sql-driver';
 
 import { browserClock } from './browser-clock';
 import { browserLifecycle } from './browser-lifecycle';
 import { getBrowserRegionalPreferences } from './browser-regional-preferences';
 import { browserSecretStore } from './browser-secret-store';
+import { browserSqlDriver } from './browser-sql-driver';
 import { originFileStore } from './origin-file-store';
 import { backupStandIns } from '../backup/backup-stand-ins';
 import { contactStandIns } from '../contacts/contact-stand-ins';
@@ -20,7 +20,7 @@ import { reminderStandIns } from '../reminders/reminder-stand-ins';
 import { watchStandIns } from '../watch/watch-stand-ins';
 
 export const browserPlatform: DevicePlatform = {
-	sqlDriver: expoSqlDriver,
+	sqlDriver: browserSqlDriver,
 	fileStore: originFileStore,
 	secretStore: browserSecretStore,
 	clock: browserClock,

@@ -1,3 +1,6 @@
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+
 import type { FileStore } from '@/platform/file-store';
 
 /** Keeps the app's files apart from SQLite's, which are in the same file system. */
@@ -63,6 +66,7 @@ export const originFileStore: FileStore = {
 	},
 	deleteFile: deleteEntry,
 	deleteDirectory: deleteEntry,
+	calculateChecksum: async (path) => bytesToHex(md5(await originFileStore.readFile(path))),
 	async listDirectory(path) {
 		const directory = await resolveParent(path)
 			.then(([parent, directoryName]) => parent.getDirectoryHandle(directoryName))

@@ -1,9 +1,12 @@
-import { rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { copyFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
 
 import type { SqlConnection, SqlDriver, SqlValue } from '@/platform/sql-driver';
+
+import { prepareDestinationPath } from './directory-file-store';
 
 function wrapDatabase(database: Database.Database): SqlConnection {
 	return {
@@ -27,5 +30,16 @@ export function createNodeSqlDriver(rootDirectory: string): SqlDriver {
 	return {
 		openDatabase: async () => wrapDatabase(new Database(databasePath)),
 		deleteDatabase: () => rm(databasePath, { force: true }),
+		async writeSnapshot(connection, path) {
+			await connection.queryRows('vacuum into ?', [
+				await prepareDestinationPath(rootDirectory, path),
+			]);
+		},
+		openSnapshot: async (path) => wrapDatabase(new Database(join(rootDirectory, path))),
+		replaceDatabase: (snapshotPath) => rename(join(rootDirectory, snapshotPath), databasePath),
+		async copyDatabaseFile(path) {
+			if (existsSync(databasePath))
+				await copyFile(databasePath, await prepareDestinationPath(rootDirectory, path));
+		},
 	};
 }

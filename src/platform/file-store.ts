@@ -1,6 +1,9 @@
 /** Emptied each time the journal opens. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+/** Holds what a restore replaced in a journal that could not be opened. */
+export const RECOVERY_DIRECTORY = 'recovered';
+
 export interface FileWriter {
 	readonly appendBytes: (bytes: Uint8Array) => Promise<void>;
 	readonly close: () => Promise<void>;
@@ -17,6 +20,8 @@ export interface FileStore {
 	readonly openWriter: (path: string) => Promise<FileWriter>;
 	readonly moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;
 	readonly deleteFile: (path: string) => Promise<void>;
+	/** Returns the MD5 digest in lowercase hexadecimal, the only one that phones compute from a file. */
+	readonly calculateChecksum: (path: string) => Promise<string>;
 	/** Returns entry names, or an empty array when `directory` does not exist. */
 	readonly listDirectory: (directory: string) => Promise<string[]>;
 	readonly deleteDirectory: (directory: string) => Promise<void>;

@@ -1,32 +1,36 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlConnection, SqlDriver, SqlValue } from '../sql-driver';
+import type { SqlDriver } from '../sql-driver';
+import {
+	DATABASE_NAME,
+	deleteExpoDatabase,
+	replaceExpoDatabase,
+	wrapExpoDatabase,
+} from './expo-database';
+import { getFileUri, prepareDestinationFile } from './native-file-store';
 
-const DATABASE_NAME = 'daymark.db';
+const FILE_SCHEME = 'file://';
 
-function wrapDatabase(database: SQLiteDatabase): SqlConnection {
-	return {
-		async queryRows(source, parameters) {
-			const statement = await database.prepareAsync(source);
-			try {
-				const result =
-					await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-				return await result.getAllAsync();
-			} finally {
-				// Finalizing a failed statement throws again, which would replace the original error.
-				await statement.finalizeAsync().catch(() => undefined);
-			}
-		},
-		executeScript: (script) => database.execAsync(script),
-		close: () => database.closeAsync(),
-	};
+function openDatabaseFile(path: string): Promise<SQLiteDatabase> {
+	const file = new File(getFileUri(path));
+	return openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri);
 }
 
 export const expoSqlDriver: SqlDriver = {
-	openDatabase: async () => wrapDatabase(await openDatabaseAsync(DATABASE_NAME)),
-	async deleteDatabase() {
-		// `deleteDatabaseAsync` rejects when the file is absent; opening creates it.
-		await (await openDatabaseAsync(DATABASE_NAME)).closeAsync();
-		await deleteDatabaseAsync(DATABASE_NAME);
+	openDatabase: async () => wrapExpoDatabase(await openDatabaseAsync(DATABASE_NAME)),
+	deleteDatabase: deleteExpoDatabase,
+	async writeSnapshot(connection, path) {
+		const { uri } = prepareDestinationFile(path);
+		await connection.queryRows('vacuum into ?', [
+			decodeURIComponent(uri.slice(FILE_SCHEME.length)),
+		]);
+	},
+	openSnapshot: async (path) => wrapExpoDatabase(await openDatabaseFile(path)),
+	replaceDatabase: async (snapshotPath) =>
+		replaceExpoDatabase(await openDatabaseFile(snapshotPath)),
+	async copyDatabaseFile(destinationPath) {
+		const file = new File(FILE_SCHEME + encodeURI(defaultDatabaseDirectory), DATABASE_NAME);
+		if (file.exists) await file.copy(prepareDestinationFile(destinationPath));
 	},
 };

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
-// The current API lists and deletes directories synchronously, which blocks on large ones.
-import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+// The current API lists, deletes and hashes synchronously, which blocks on large inputs.
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from '../file-store';
 
@@ -41,6 +41,11 @@ export const nativeFileStore: FileStore = {
 			overwrite: true,
 		}),
 	deleteFile: (path) => deleteAsync(getFileUri(path), { idempotent: true }),
+	async calculateChecksum(path) {
+		const fileInfo = await getInfoAsync(getFileUri(path), { md5: true });
+		if (!fileInfo.exists || !fileInfo.md5) throw new Error(`No readable file at path ${path}`);
+		return fileInfo.md5;
+	},
 	async listDirectory(directory) {
 		const uri = getFileUri(directory);
 		return Paths.info(uri).exists ? readDirectoryAsync(uri) : [];

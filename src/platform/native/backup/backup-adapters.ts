@@ -1,5 +1,36 @@
-import type { BackupPlatform } from '@/platform/backup-platform';
+import { requireNativeModule } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { BackupPlatform, CloudStorage } from '@/platform/backup-platform';
+
+import { getFileUri } from '../native-file-store';
+import type * as GoogleDriveStorage from './google-drive-storage';
+import { createICloudBackupStore, type ICloudContainerModule } from './icloud-backup-store';
+import { isInternetReachable, nativeNetworkMonitor } from './native-network-monitor';
+
+function createICloudStorage(): CloudStorage {
+	return {
+		serviceName: 'iCloud',
+		accountPicker: null,
+		store: createICloudBackupStore({
+			container: requireNativeModule<ICloudContainerModule>('ICloudContainer'),
+			getFileUri,
+			isInternetReachable,
+			waitForDelay: (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+		}),
+	};
+}
+
+function createCloudStorage(): CloudStorage | null {
+	const { iCloudContainerId, isGoogleDriveEnabled } = Constants.expoConfig?.extra ?? {};
+	if (Platform.OS === 'ios') return iCloudContainerId ? createICloudStorage() : null;
+	if (!isGoogleDriveEnabled) return null;
+	// eslint-disable-next-line @typescript-eslint/no-require-imports -- Google Sign-In is linked on Android only.
+	const googleDriveStorage: typeof GoogleDriveStorage = require('./google-drive-storage');
+	return googleDriveStorage.createGoogleDriveStorage();
+}
 
 export function createBackupAdapters(): BackupPlatform {
-	return {};
+	return { cloudStorage: createCloudStorage(), networkMonitor: nativeNetworkMonitor };
 }
