@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { isStorageFullError, JournalError } from '@/domain/errors';
+import { useBackAction } from '@/hooks/use-back-action';
 import { useJournalSession } from '@/providers/journal-provider';
 
 import { FailureScreen } from './failure-screen';
+import { RestoreButton } from '../backup/restore-button';
+import { RestoreScreen } from '../backup/restore-screen';
+import { useRestoreOutcomeToast } from '../backup/use-restore';
 import { describeFailure } from '../overlays/use-toasts';
 
 function describeDatabaseError(error: unknown): string {
@@ -18,13 +22,24 @@ function describeDatabaseError(error: unknown): string {
 	}
 }
 
+/** The router's stack is not mounted while the journal is closed. */
+function StandaloneRestoreScreen({ onBack }: { readonly onBack: () => void }): ReactNode {
+	useBackAction(onBack);
+	return <RestoreScreen onBack={onBack} />;
+}
+
 export function DatabaseErrorScreen({ error }: { readonly error: unknown }): ReactNode {
 	const session = useJournalSession();
+	const [isRestoreOpen, setIsRestoreOpen] = useState(false);
+	useRestoreOutcomeToast();
+	if (isRestoreOpen) return <StandaloneRestoreScreen onBack={() => setIsRestoreOpen(false)} />;
 	return (
 		<FailureScreen
 			title="Couldn't open your journal"
 			description={`${describeDatabaseError(error)} Nothing has been changed or deleted.`}
 			onRetry={() => void session.reopen()}
-		/>
+		>
+			<RestoreButton onOpen={() => setIsRestoreOpen(true)} />
+		</FailureScreen>
 	);
 }

@@ -1,0 +1,58 @@
+import { Redirect } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useStoredBackups } from '@/hooks/use-backup-queries';
+import type { CloudStorage } from '@/platform/backup-platform';
+import { usePlatform } from '@/providers/platform-provider';
+
+import { BackupList } from './backup-list';
+import { TransferProgressBar } from './transfer-progress-bar';
+import { useRestore } from './use-restore';
+import { TitledScreen } from '../layout/screen-frame';
+import { LoadingIndicator, StatusMessage } from '../ui/status-message';
+import { TextButton } from '../ui/text-button';
+
+function RestoreContent({ cloudStorage }: { readonly cloudStorage: CloudStorage }): ReactNode {
+	const query = useStoredBackups(cloudStorage.store);
+	const { progress, startRestore, cancelRestore } = useRestore(cloudStorage);
+	if (!progress)
+		return (
+			<BackupList
+				query={query}
+				cloudStorage={cloudStorage}
+				onRestore={(backup) => void startRestore(backup)}
+			/>
+		);
+
+	const isDownloadingPhotos = progress.phase === 'photos';
+	return (
+		<StatusMessage
+			icon={CloudDownload}
+			title={isDownloadingPhotos ? 'Restoring…' : 'Checking the backup…'}
+			description="Keep Daymark open. Your journal stays as it is until everything has been downloaded and checked."
+		>
+			<View className="mb-3 self-stretch">
+				{isDownloadingPhotos ? (
+					<TransferProgressBar progress={progress} />
+				) : (
+					<LoadingIndicator />
+				)}
+			</View>
+			<TextButton label="Cancel" variant="tertiary" onPress={cancelRestore} />
+		</StatusMessage>
+	);
+}
+
+export function RestoreScreen({ onBack }: { readonly onBack?: () => void }): ReactNode {
+	const { cloudStorage } = usePlatform();
+	if (!cloudStorage) return <Redirect href="/backup" />;
+	return (
+		<TitledScreen title="Restore" onBack={onBack}>
+			<ScrollView>
+				<RestoreContent cloudStorage={cloudStorage} />
+			</ScrollView>
+		</TitledScreen>
+	);
+}
