@@ -85,6 +85,16 @@ it('follows an edit, a time zone change and a deletion', async () => {
 	expect(await readStoredId()).toBeNull();
 });
 
+it('plans again only after a save that involves a reminder', async () => {
+	const { journal, scheduler, listPending } = await setUpReminder();
+	const listPendingSpy = vi.spyOn(scheduler, 'listPending');
+	const eventId = await addTestEvent(journal, { occurredAt: '2027-05-01T12:00:00' });
+	await listPending();
+	expect(listPendingSpy).not.toHaveBeenCalled();
+	await updateEvent(journal, eventId, { reminders: [createTestReminder({ kind: 'once' })] });
+	expect(await listPending()).toHaveLength(2);
+});
+
 it('schedules further years ahead and replenishes them after firing', async () => {
 	const { clock, scheduler, listPending, listFireTimes } = await setUpReminder('yearly');
 	expect((await listFireTimes()).slice(0, 3)).toEqual([

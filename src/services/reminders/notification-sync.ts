@@ -1,5 +1,6 @@
 import { eq, isNotNull } from 'drizzle-orm';
 
+import { isInList } from '@/db/predicates';
 import { reminders } from '@/db/schema';
 import type { NotificationScheduler, PendingNotification } from '@/platform/reminder-platform';
 
