@@ -2,6 +2,9 @@ import { Switch } from 'heroui-native/switch';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { mixColours } from '@/domain/theme-palette';
+import { usePalette } from '@/providers/theme-provider';
+
 import { ListRow, type ListRowProps } from './list-row';
 
 interface SwitchRowProps extends ListRowProps {
@@ -15,9 +18,18 @@ export function SwitchIndicator({
 	isOn,
 	isDisabled,
 }: Pick<SwitchRowProps, 'isOn' | 'isDisabled'>): ReactNode {
+	const { accent, surface, muted } = usePalette();
+	// The default track is barely visible on a card.
+	const trackColours: [string, string] = [mixColours(surface, muted, 0.6), accent];
 	return (
 		<View aria-hidden className="pointer-events-none">
-			<Switch isSelected={isOn} isDisabled={isDisabled} tabIndex={-1} />
+			<Switch
+				isSelected={isOn}
+				isDisabled={isDisabled}
+				role="none"
+				tabIndex={-1}
+				animation={{ backgroundColor: { value: trackColours } }}
+			/>
 		</View>
 	);
 }
