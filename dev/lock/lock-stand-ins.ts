@@ -19,11 +19,13 @@ export const lockStandIns: LockPlatform = {
 		hasScreenLock: async () => lockDeviceStore.getState().screenLock !== 'absent',
 		async authenticateUser({ promptText, isScreenLockAccepted }) {
 			const { biometrics, screenLock } = lockDeviceStore.getState();
+			const mode = isScreenLockAccepted ? screenLock : biometrics;
+			if (mode === 'absent' || mode === 'unenrolled') return false;
 			lockRequestStore.setState(({ promptCount }) => ({ promptCount: promptCount + 1 }));
 			await showSimulatedPrompt(
 				`${isScreenLockAccepted ? 'Screen lock' : 'Biometric'} prompt: ${promptText}`,
 			);
-			return (isScreenLockAccepted ? screenLock : biometrics) === 'succeed';
+			return mode === 'succeed';
 		},
 	},
 	screenCaptureBlocker: {

@@ -32,7 +32,7 @@ export function NewPasscodeForm({
 
 	const prompt = firstEntry
 		? 'Enter the new passcode again'
-		: `Choose ${MIN_PASSCODE_DIGITS} to ${MAX_PASSCODE_DIGITS} digits`;
+		: `Choose a passcode of ${MIN_PASSCODE_DIGITS} to ${MAX_PASSCODE_DIGITS} digits`;
 	return (
 		<>
 			<PasscodeInput

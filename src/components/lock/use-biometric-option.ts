@@ -34,7 +34,7 @@ export function useBiometricOption(): BiometricOption {
 	const { authenticator, reportError } = usePlatform();
 	const { isAppActive } = useLockSessionState();
 	const [support, setSupport] = useState<BiometricSupport>({
-		availability: 'absent',
+		availability: 'available',
 		method: 'unspecified',
 	});
 
