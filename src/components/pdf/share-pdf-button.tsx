@@ -1,7 +1,22 @@
-import type { ReactNode } from 'react';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
 
 import type { EventDetail } from '@/domain/event';
 
-export function SharePdfButton(_props: { readonly event: EventDetail }): ReactNode {
-	return null;
+import { ExportProgressSheet } from './export-progress-sheet';
+import { IconButton } from '../ui/icon-button';
+
+export function SharePdfButton({ event }: { readonly event: EventDetail }): ReactNode {
+	const [isExporting, setIsExporting] = useState(false);
+	return (
+		<>
+			<IconButton label="Share as PDF" icon={Share} onPress={() => setIsExporting(true)} />
+			{isExporting && (
+				<ExportProgressSheet
+					selection={{ title: event.title, eventIds: [event.id] }}
+					onClose={() => setIsExporting(false)}
+				/>
+			)}
+		</>
+	);
 }

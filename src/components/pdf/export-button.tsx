@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+
+import { formatEventCount } from '@/domain/number-format';
+import { isLargeExport, type PdfSelection } from '@/services/pdf/pdf-selection';
+
+import { ExportProgressSheet } from './export-progress-sheet';
+import { useConfirmation } from '../overlays/confirmation-provider';
+import { TextButton } from '../ui/text-button';
+
+interface ExportButtonProps {
+	readonly selection: PdfSelection;
+	readonly isDisabled: boolean;
+}
+
+export function ExportButton({ selection, isDisabled }: ExportButtonProps): ReactNode {
+	const requestConfirmation = useConfirmation();
+	const [activeSelection, setActiveSelection] = useState<PdfSelection | null>(null);
+
+	async function startExport(): Promise<void> {
+		const isConfirmed =
+			!isLargeExport(selection) ||
+			(await requestConfirmation({
+				title: `Export ${formatEventCount(selection.eventIds.length)}?`,
+				message:
+					'This can take a long time, and the PDF may be too large to send by email. A group or a shorter date range makes a smaller one.',
+				confirmLabel: 'Export',
+			}));
+		if (isConfirmed) setActiveSelection(selection);
+	}
+
+	return (
+		<>
+			<TextButton
+				label="Export PDF"
+				isDisabled={isDisabled}
+				onPress={() => void startExport()}
+			/>
+			{activeSelection && (
+				<ExportProgressSheet
+					selection={activeSelection}
+					onClose={() => setActiveSelection(null)}
+				/>
+			)}
+		</>
+	);
+}
