@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
@@ -6,9 +5,9 @@ import type { QueryStatus } from '@/hooks/use-journal-query';
 import { useSearchMatches } from '@/hooks/use-search-query';
 import type { SearchField, SearchMatch } from '@/services/events/search-service';
 
+import { ScreenList } from '../layout/screen-list';
 import { EventRow } from '../timeline/event-row';
 import { ListHeading } from '../timeline/list-heading';
-import { useListProps } from '../timeline/use-list-props';
 import { QueryBoundary, StatusMessage } from '../ui/status-message';
 import { TextButton, type ButtonAction } from '../ui/text-button';
 
@@ -68,8 +67,8 @@ export function SearchResults({ text }: { readonly text: string }): ReactNode {
 	const rows = sections.flatMap((section) => section.rows);
 	const { query } = sections.find((section) => section.query.status !== 'success') ?? sections[0];
 	return (
-		<FlashList
-			{...useListProps<ResultRow>(text)}
+		<ScreenList
+			scrollResetKey={text}
 			data={rows}
 			keyExtractor={(row) => row.key}
 			getItemType={(row) => row.type}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,8 +8,8 @@ import { useTagUsage } from '@/hooks/use-tag-queries';
 
 import { TagEditorForm } from './tag-editor-form';
 import { TitledScreen } from '../layout/screen-frame';
+import { ScreenList } from '../layout/screen-list';
 import { ModalSheet } from '../overlays/modal-sheet';
-import { useListProps } from '../timeline/use-list-props';
 import { PressableRow } from '../ui/list-row';
 import { QueryBoundary, StatusMessage } from '../ui/status-message';
 
@@ -20,8 +19,7 @@ export function TagsScreen(): ReactNode {
 	const closeEditor = (): void => setEditedTag(null);
 	return (
 		<TitledScreen title="Manage tags">
-			<FlashList
-				{...useListProps<TagUsage>()}
+			<ScreenList
 				data={query.data}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => (

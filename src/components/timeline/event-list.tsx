@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { EventSummary } from '@/domain/event';
@@ -6,7 +5,7 @@ import type { PagedQuery } from '@/hooks/use-journal-query';
 
 import { EventRow } from './event-row';
 import { ListHeading } from './list-heading';
-import { useListProps } from './use-list-props';
+import { ScreenList } from '../layout/screen-list';
 import { QueryBoundary } from '../ui/status-message';
 
 interface EventListProps<Item> {
@@ -27,8 +26,8 @@ export function EventList<Item extends EventSummary>({
 	scrollResetKey,
 }: EventListProps<Item>): ReactNode {
 	return (
-		<FlashList
-			{...useListProps<Item>(scrollResetKey)}
+		<ScreenList
+			scrollResetKey={scrollResetKey}
 			data={query.items}
 			keyExtractor={(item) => item.id}
 			renderItem={({ item, index }) => {
