@@ -1,27 +1,27 @@
-import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import { parseLaunchRequest, type LaunchRequest } from '@/domain/navigation-intent';
 import { useIsLocked } from '@/providers/lock-provider';
+import { usePendingIntentStore } from '@/providers/pending-intent-provider';
 import { usePlatform } from '@/providers/platform-provider';
 
 import { useIntentNavigation } from './use-intent-navigation';
 
-/** Runs the latest link, quick action, search result or notification tap once, when unlocked. */
+/** Runs the pending intent once, as soon as the app is active and unlocked. */
 export function NavigationIntentHandler(): ReactNode {
-	const { lifecycle, subscribeToLaunchRequests } = usePlatform();
-	const [pendingRequest, setPendingRequest] = useState<LaunchRequest | null>(null);
+	const { lifecycle } = usePlatform();
+	const store = usePendingIntentStore();
+	const { intent } = useStore(store);
 	const navigateToIntent = useEffectEvent(useIntentNavigation());
 	const isLocked = useIsLocked();
-	// A request arrives before the app becomes active, which is when the lock timeout is evaluated.
+	// An intent arrives before the app becomes active, which is when the lock timeout is evaluated.
 	const isActive = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState) === 'active';
 
-	useEffect(() => subscribeToLaunchRequests(setPendingRequest), [subscribeToLaunchRequests]);
-
 	useEffect(() => {
-		if (!pendingRequest || isLocked || !isActive) return;
-		setPendingRequest((request) => (request === pendingRequest ? null : request));
-		navigateToIntent(parseLaunchRequest(pendingRequest));
-	}, [pendingRequest, isLocked, isActive]);
+		if (!intent || isLocked || !isActive) return;
+		store.setState({ intent: null });
+		navigateToIntent(intent);
+	}, [store, intent, isLocked, isActive]);
 
 	return null;
 }

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import type { NavigationIntent } from '@/domain/navigation-intent';
 
 import { returnToTimeline } from '../layout/navigation-actions';
+import { useConfirmationDismissal } from '../overlays/confirmation-provider';
 
 /** Returns `null` for the Timeline, which is below every other screen. */
 function getIntentHref(intent: NavigationIntent): Href | null {
@@ -27,10 +28,12 @@ function getIntentHref(intent: NavigationIntent): Href | null {
  * has changes, above the screens that are open.
  */
 export function useIntentNavigation(): (intent: NavigationIntent) => void {
+	const dismissConfirmation = useConfirmationDismissal();
 	// An editor with changes prevents its removal, and its navigator reports that to this parent.
 	const { preventedRoutes } = usePreventRemoveContext();
 	const hasOpenDraft = Object.values(preventedRoutes).some(({ preventRemove }) => preventRemove);
 	return (intent) => {
+		dismissConfirmation();
 		Keyboard.dismiss();
 		if (!hasOpenDraft) returnToTimeline();
 		const href = getIntentHref(intent);
