@@ -11,7 +11,7 @@ import {
 	saveEditor,
 } from './support/app-actions';
 import { expect, test } from './support/fixtures';
-import { openLink, runQuickAction, START_TYPES } from './support/launcher-actions';
+import { expectTimeline, openLink, runQuickAction, START_TYPES } from './support/launcher-actions';
 
 const SPECIAL_QUERY = 'R&D + C# 100% %41 東京 القاهرة 🎂';
 
@@ -21,11 +21,6 @@ async function createLinkedEvent(app: Locator, title: string) {
 	await saveEditor(app);
 	await app.page().waitForURL('/event/*');
 	return `daymark:/${new URL(app.page().url()).pathname}`;
-}
-
-async function expectTimeline(app: Locator) {
-	await expect(app.getByRole('tab', { name: 'Timeline', selected: true })).toBeVisible();
-	await expect(app.page()).toHaveURL('/');
 }
 
 for (const startType of [...START_TYPES, 'address bar'] as const) {

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { pressButton } from './app-actions';
 import { operatePanel } from './device-actions';
@@ -38,3 +38,9 @@ export function openSystemSearchResult(page: Page, query: string, startType: Sta
 		await panel.getByRole('group', { name: 'System search' }).getByRole('button').click();
 	});
 }
+
+export async function expectTimeline(app: Locator) {
+	await expect(app.getByRole('tab', { name: 'Timeline', selected: true })).toBeVisible();
+	await expect(app.page()).toHaveURL('/');
+}
+
