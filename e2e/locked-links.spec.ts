@@ -15,7 +15,10 @@ import { expect, test } from './support/fixtures';
 import { expectTimeline, openLink, runQuickAction } from './support/launcher-actions';
 import { backgroundApp, expectLocked, setPasscode, unlockApp } from './support/lock-actions';
 
-test('acceptance 12: a link to an unknown event shows "Memory not found" after the unlock', async ({ app, page }) => {
+test('acceptance 12: a link to an unknown event shows "Memory not found" after the unlock', async ({
+	app,
+	page,
+}) => {
 	const url = 'daymark://event/unknown';
 	await setPasscode(app);
 	for (const followLink of [
@@ -36,7 +39,10 @@ test('acceptance 12: a link to an unknown event shows "Memory not found" after t
 	}
 });
 
-test('a link that resumes the app after the lock timeout waits for the unlock', async ({ app, page }) => {
+test('a link that resumes the app after the lock timeout waits for the unlock', async ({
+	app,
+	page,
+}) => {
 	await setPasscode(app);
 	await page.evaluate(() => {
 		Object.defineProperty(document, 'hidden', { value: true });

@@ -32,7 +32,7 @@ export function LauncherPanel(): ReactNode {
 					<input value={url} onChange={({ target }) => setUrl(target.value)} />
 				</label>
 				<button onClick={() => launchApp('link', url)}>Open link</button>
-				<p>A cold start reloads the app, also for the next two sections.</p>
+				<p>App start also applies to quick actions and system search.</p>
 			</PanelSection>
 			<PanelSection title="Quick actions">
 				{quickActions.map(({ id, title, icon }) => (

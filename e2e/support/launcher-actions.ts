@@ -43,4 +43,3 @@ export async function expectTimeline(app: Locator) {
 	await expect(app.getByRole('tab', { name: 'Timeline', selected: true })).toBeVisible();
 	await expect(app.page()).toHaveURL('/');
 }
-

@@ -4,8 +4,8 @@ import { createInMemoryLauncher } from '@dev/launcher/in-memory-launcher';
 import { addTestEvent, openTestJournal } from '@dev/testing/test-journal';
 import { removeTestPasscode, setTestPasscode } from '@dev/testing/test-passcode';
 
-import { softDeleteEvent, updateEvent } from '../events/event-service';
 import { clearSystemSearchIndex, startSystemSearchSync } from './system-search-sync';
+import { softDeleteEvent, updateEvent } from '../events/event-service';
 
 const FIXED_TITLES = ['New memory', 'Search', "Today's counters"];
 
