@@ -1,8 +1,9 @@
 import type { Locator } from '@playwright/test';
 
 import { createEvent, getButton, getEventRow, openTab, pressButton } from './support/app-actions';
-import { selectPanelOption } from './support/device-actions';
-import { expect, test } from './support/fixtures';
+import { backUpJournal, test } from './support/backup-actions';
+import { pressPanelButton, selectPanelOption } from './support/device-actions';
+import { expect } from './support/fixtures';
 import { backgroundApp, setPasscode, unlockApp } from './support/lock-actions';
 
 async function confirmErase(app: Locator) {
@@ -48,5 +49,34 @@ test('finishes an interrupted erase at the next launch', async ({ app, page }) =
 	await expect(app.getByRole('heading')).toHaveText(["Couldn't finish erasing"]);
 	await selectPanelOption(page, 'Secret store', 'readable');
 	await page.goto('/');
+	await expect(app.getByText('No memories yet')).toBeVisible();
+});
+
+test('gives the date of the last backup and leaves the cloud unchanged', async ({
+	app,
+	page,
+	listCloudFiles,
+}) => {
+	await pressButton(app, 'Cancel');
+	await unlockApp(app);
+	await pressButton(app, 'Back');
+	await backUpJournal(app);
+	const cloudFiles = await listCloudFiles('');
+	expect(cloudFiles).not.toEqual([]);
+
+	await backgroundApp(page);
+	await pressButton(app, 'Forgot passcode?');
+	await expect(app.getByText(/^Your last backup is from 7 Jan 2027, 12:\d\d/)).toBeVisible();
+	await confirmErase(app);
+	await expect(app.getByText('No memories yet')).toBeVisible();
+	expect(await listCloudFiles('')).toEqual(cloudFiles);
+});
+
+test('keeps a damaged database behind the lock, and erases it', async ({ app, page }) => {
+	await pressPanelButton(page, 'Damage the database');
+	await expect(app.getByText(/couldn't check whether there is a backup/)).toBeVisible();
+	await expect(app.getByText("Couldn't open your journal")).toBeAttached();
+	await expect(app.getByText("Couldn't open your journal")).toBeHidden();
+	await confirmErase(app);
 	await expect(app.getByText('No memories yet')).toBeVisible();
 });

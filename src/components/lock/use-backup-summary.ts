@@ -1,16 +1,14 @@
 import { useEffect, useState } from 'react';
 
-import { convertInstantToWallClock } from '@/domain/time-zone';
-import { useDateFormatter } from '@/providers/clock-provider';
 import { useJournalSessionState } from '@/providers/journal-provider';
-import { usePlatform } from '@/providers/platform-provider';
 import { readSettings, type JournalSettings } from '@/services/settings-service';
+
+import { useInstantFormatter } from '../backup/use-instant-formatter';
 
 /** Says what could be restored after an erase. The lock is outside the journal's query cache. */
 export function useBackupSummary(): string {
-	const { clock } = usePlatform();
 	const journalState = useJournalSessionState();
-	const formatDate = useDateFormatter();
+	const formatInstant = useInstantFormatter();
 	const [settings, setSettings] = useState<JournalSettings | 'loading' | 'unreadable'>('loading');
 
 	useEffect(() => {
@@ -23,9 +21,5 @@ export function useBackupSummary(): string {
 	if (settings === 'loading') return 'Checking for a backup…';
 	if (settings.lastBackupAt === null)
 		return 'There is no backup. Your memories will be gone for good.';
-	const backupTime = convertInstantToWallClock(
-		Date.parse(settings.lastBackupAt),
-		clock.getTimeZone(),
-	);
-	return `Your last backup is from ${formatDate(backupTime, 'longDate')} at ${formatDate(backupTime, 'time')}. It stays in the cloud for you to restore; anything newer will be lost.`;
+	return `Your last backup is from ${formatInstant(settings.lastBackupAt)}. It stays in the cloud for you to restore; anything newer will be lost.`;
 }
