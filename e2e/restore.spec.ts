@@ -122,7 +122,7 @@ test('refuses a damaged backup and one from a newer version, and deletes it on r
 	await writeFile((await listCloudFiles('snapshot.'))[0], 'damaged');
 	await pressButton(app, 'Restore');
 	await pressButton(app, BACKUP_ROW_NAME);
-	await expect(app.getByRole('status')).toContainText(
+	await expect(app.getByRole('alert')).toContainText(
 		"This backup is damaged. Try another one. Your journal wasn't changed.",
 	);
 

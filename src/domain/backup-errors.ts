@@ -7,6 +7,7 @@ export const BACKUP_ERROR_CODES = [
 	'signedOut',
 	'accessDenied',
 	'photoUnreadable',
+	'journalDamaged',
 	'backupDamaged',
 	'backupTooNew',
 	'deviceStorageFull',

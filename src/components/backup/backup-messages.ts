@@ -18,6 +18,8 @@ function describeErrorCode(code: BackupErrorCode, serviceName: string): string {
 			return `${serviceName} refused access. Sign in again and allow Daymark to use it.`;
 		case 'photoUnreadable':
 			return "A photo can't be read on this phone. Remove it from its memory and add it again.";
+		case 'journalDamaged':
+			return 'The journal on this phone is damaged. Export your newest memories as PDF, then restore your last backup.';
 		case 'backupDamaged':
 			return 'This backup is damaged. Try another one.';
 		case 'backupTooNew':

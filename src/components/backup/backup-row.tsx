@@ -4,15 +4,14 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { CloudStorage } from '@/platform/backup-platform';
-import { useBackupSuspension } from '@/providers/backup-provider';
-import { useJournal, useJournalSessionState } from '@/providers/journal-provider';
+import { useBackupQueue } from '@/providers/backup-provider';
+import { useJournalSessionState } from '@/providers/journal-provider';
 import { usePalette } from '@/providers/theme-provider';
 import {
 	isRestorable,
 	type RestorableBackup,
 	type StoredBackup,
 } from '@/services/backup/backup-catalog';
-import { deleteBackup } from '@/services/backup/backup-deletion';
 
 import { describeBackupError, describeStoredBackup } from './backup-messages';
 import { useInstantFormatter } from './use-instant-formatter';
@@ -33,21 +32,13 @@ function DeleteBackupButton({
 	cloudStorage: { store, serviceName },
 	reloadBackups,
 }: BackupRowProps): ReactNode {
-	const journal = useJournal();
-	const runWhileSuspended = useBackupSuspension();
+	const queue = useBackupQueue();
 	const requestConfirmation = useConfirmation();
 	const { showToast } = useToasts();
 	const { muted } = usePalette();
 	const dateLabel = useInstantFormatter()(backup.createdAt);
 	const deletion = useMutation({
-		mutationFn() {
-			const context = {
-				platform: journal.platform,
-				store,
-				signal: new AbortController().signal,
-			};
-			return runWhileSuspended(() => deleteBackup(context, journal, backup));
-		},
+		mutationFn: () => queue.deleteBackup(store, backup),
 		onError: (error) =>
 			showToast({
 				message: "Couldn't delete the backup",

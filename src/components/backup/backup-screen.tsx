@@ -7,9 +7,9 @@ import { TitledScreen } from '../layout/screen-frame';
 /** The target of the Timeline's notice. In Settings, the same controls can be off screen. */
 export function BackupScreen(): ReactNode {
 	return (
-		<TitledScreen title="Backup status">
+		<TitledScreen title="Backup">
 			<ScrollView contentContainerClassName="p-4">
-				<BackupSettings />
+				<BackupSettings title="Status" />
 			</ScrollView>
 		</TitledScreen>
 	);

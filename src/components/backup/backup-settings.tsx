@@ -27,11 +27,13 @@ import { RowGroup } from '../ui/row-group';
 import { SwitchRow } from '../ui/switch-row';
 
 interface BackupControlsProps {
+	readonly title: string;
 	readonly cloudStorage: CloudStorage;
 	readonly settings: JournalSettings;
 }
 
 function BackupControls({
+	title,
 	cloudStorage: { serviceName, accountPicker },
 	settings,
 }: BackupControlsProps): ReactNode {
@@ -50,7 +52,7 @@ function BackupControls({
 	}
 
 	return (
-		<RowGroup title="Backup">
+		<RowGroup title={title}>
 			<SwitchRow
 				icon={Cloud}
 				label="Cloud backup"
@@ -101,13 +103,17 @@ function BackupControls({
 	);
 }
 
-export function BackupSettings(): ReactNode {
+export function BackupSettings({ title = 'Backup' }: { readonly title?: string }): ReactNode {
 	const { cloudStorage } = usePlatform();
 	const settings = useSettingsQuery().data;
 	if (cloudStorage)
-		return settings && <BackupControls cloudStorage={cloudStorage} settings={settings} />;
+		return (
+			settings && (
+				<BackupControls title={title} cloudStorage={cloudStorage} settings={settings} />
+			)
+		);
 	return (
-		<RowGroup title="Backup">
+		<RowGroup title={title}>
 			<ListRow
 				icon={CloudOff}
 				label="Cloud backup isn't available"

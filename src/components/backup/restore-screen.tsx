@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -11,19 +12,27 @@ import { BackupList } from './backup-list';
 import { TransferProgressBar } from './transfer-progress-bar';
 import { useRestore } from './use-restore';
 import { TitledScreen } from '../layout/screen-frame';
+import { NoticeBanner } from '../ui/notice-banner';
 import { LoadingIndicator, StatusMessage } from '../ui/status-message';
 import { TextButton } from '../ui/text-button';
 
 function RestoreContent({ cloudStorage }: { readonly cloudStorage: CloudStorage }): ReactNode {
 	const query = useStoredBackups(cloudStorage.store);
-	const { progress, startRestore, cancelRestore } = useRestore(cloudStorage);
+	const { progress, failureMessage, startRestore, cancelRestore } = useRestore(cloudStorage);
 	if (!progress)
 		return (
-			<BackupList
-				query={query}
-				cloudStorage={cloudStorage}
-				onRestore={(backup) => void startRestore(backup)}
-			/>
+			<>
+				{failureMessage && (
+					<View className="px-4 pt-4">
+						<NoticeBanner isError icon={CloudAlert} message={failureMessage} />
+					</View>
+				)}
+				<BackupList
+					query={query}
+					cloudStorage={cloudStorage}
+					onRestore={(backup) => void startRestore(backup)}
+				/>
+			</>
 		);
 
 	const isDownloadingPhotos = progress.phase === 'photos';

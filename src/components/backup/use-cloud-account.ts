@@ -1,3 +1,4 @@
+import { useBackupSuspension } from '@/providers/backup-provider';
 import { usePlatform } from '@/providers/platform-provider';
 
 import { describeBackupError } from './backup-messages';
@@ -13,13 +14,16 @@ interface CloudAccountActions {
 export function useCloudAccount(): CloudAccountActions {
 	const { cloudStorage } = usePlatform();
 	const { showToast } = useToasts();
+	const runWhileSuspended = useBackupSuspension();
 
 	async function runAction(action: () => unknown, isPromptForced: boolean): Promise<void> {
 		if (!cloudStorage) return;
 		const { accountPicker, serviceName } = cloudStorage;
 		try {
 			const shouldPrompt = accountPicker && (isPromptForced || !accountPicker.hasAccount());
-			if (!shouldPrompt || (await accountPicker.chooseAccount())) await action();
+			// A backup that continued in another account would lack the photos sent so far.
+			if (!shouldPrompt || (await runWhileSuspended(accountPicker.chooseAccount)))
+				await action();
 		} catch (error) {
 			showToast({
 				message: `Couldn't use ${serviceName}`,

@@ -19,6 +19,8 @@ import { useToasts } from '../overlays/use-toasts';
 interface RestoreControls {
 	/** `null` unless a restore is transferring data. */
 	readonly progress: TransferProgress | null;
+	/** Stays until the next attempt, because the user may be away when a long download fails. */
+	readonly failureMessage: string | null;
 	readonly startRestore: (backup: RestorableBackup) => Promise<void>;
 	readonly cancelRestore: () => void;
 }
@@ -44,9 +46,9 @@ export function useRestore({ store, serviceName }: CloudStorage): RestoreControl
 	const runWhileSuspended = useBackupSuspension();
 	const requestConfirmation = useConfirmation();
 	const [progress, setProgress] = useState<TransferProgress | null>(null);
+	const [failureMessage, setFailureMessage] = useState<string | null>(null);
 	const controllerRef = useRef<AbortController>(null);
 	useEffect(() => () => controllerRef.current?.abort(), []);
-	useRestoreOutcomeToast();
 
 	function cancelRestore(): void {
 		controllerRef.current?.abort();
@@ -83,19 +85,21 @@ export function useRestore({ store, serviceName }: CloudStorage): RestoreControl
 			},
 		};
 		setProgress({ phase: 'preparing' });
+		setFailureMessage(null);
 		try {
 			if (await runWhileSuspended(() => restoreBackup(context, backup)))
 				outcomeStore.setState({
 					toast: { message: `Restored ${formatEventCount(backup.manifest.eventCount)}` },
 				});
 		} catch (error) {
-			if (signal.aborted && !hasReachedSwitch) return;
+			const message = "Couldn't restore";
 			const description = `${describeBackupError(error, serviceName)} Your journal wasn't changed.`;
-			outcomeStore.setState({ toast: { message: "Couldn't restore", description } });
+			if (hasReachedSwitch) outcomeStore.setState({ toast: { message, description } });
+			else if (!signal.aborted) setFailureMessage(`${message}. ${description}`);
 		} finally {
 			if (!signal.aborted) setProgress(null);
 		}
 	}
 
-	return { progress, startRestore, cancelRestore };
+	return { progress, failureMessage, startRestore, cancelRestore };
 }

@@ -7,7 +7,7 @@ import { events, photos, settings } from '@/db/schema';
 import type { BackupManifest } from './backup-format';
 
 /** What a backup of a database would hold. */
-export type ContentSummary = Pick<
+type ContentSummary = Pick<
 	BackupManifest,
 	'revision' | 'eventCount' | 'photoCount' | 'missingPhotoCount' | 'photoKeys'
 >;

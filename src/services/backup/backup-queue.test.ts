@@ -170,3 +170,12 @@ it('interrupts a running backup for a suspension, and repeats it afterwards', as
 	]);
 	expect(installation.platform.reportedErrors).toEqual([]);
 });
+
+it('no longer reports the journal as backed up once its last backup is deleted', async () => {
+	const { installation, queue } = await setUpQueue();
+	await queue.setEnabled(false);
+	await queue.deleteBackup(installation.store, (await installation.listBackups())[0]);
+	await queue.waitUntilIdle();
+	expect(await installation.listBackups()).toEqual([]);
+	expect(queue.store.getState().completedRevision).toBeNull();
+});

@@ -3,12 +3,14 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LifecycleState } from '@/platform/app-lifecycle';
-import type { BackupPlatform } from '@/platform/backup-platform';
+import type { BackupPlatform, BackupStore } from '@/platform/backup-platform';
 
 import type { JournalHandle } from '../journal';
 import { readSettings, updateSettings, type JournalSettings } from '../settings-service';
 import { readCheckpoint, writeCheckpoint } from '../task-checkpoint';
 import { attemptBackup } from './backup-attempt';
+import type { StoredBackup } from './backup-catalog';
+import { deleteBackup } from './backup-deletion';
 import {
 	backupCheckpointSchema,
 	calculateRetryDelayMs,
@@ -33,6 +35,7 @@ export interface BackupQueue {
 	readonly requestBackup: () => Promise<void>;
 	/** Interrupts a running backup, and starts none until `operation` has settled. */
 	readonly runWhileSuspended: <Result>(operation: () => Promise<Result>) => Promise<Result>;
+	readonly deleteBackup: (backupStore: BackupStore, backup: StoredBackup) => Promise<void>;
 	readonly waitUntilIdle: () => Promise<void>;
 }
 
@@ -149,6 +152,16 @@ export function startBackupQueue(
 		if (Math.abs(clock.getEpochMs() - lastAttemptMs) >= millisecondsInHour) enqueueAttempt();
 	}
 
+	async function runWhileSuspended<Result>(operation: () => Promise<Result>): Promise<Result> {
+		suspensionCount++;
+		attemptController.abort();
+		await waitUntilIdle();
+		return operation().finally(() => {
+			suspensionCount--;
+			enqueueAttempt();
+		});
+	}
+
 	const initialization = enqueueTask(resumeFromCheckpoint);
 	const subscriptions = [
 		networkMonitor.subscribeToReconnection(handleReconnection),
@@ -184,14 +197,13 @@ export function startBackupQueue(
 			await saveCheckpoint({ isRequested: true });
 			enqueueAttempt();
 		},
-		async runWhileSuspended(operation) {
-			suspensionCount++;
-			attemptController.abort();
-			await waitUntilIdle();
-			return operation().finally(() => {
-				suspensionCount--;
-				enqueueAttempt();
-			});
-		},
+		runWhileSuspended,
+		deleteBackup: (backupStore, backup) =>
+			runWhileSuspended(async () => {
+				if ((await readSettings(journal)).lastBackupAt === backup.createdAt)
+					await saveCheckpoint({ completedRevision: null });
+				const { signal } = new AbortController();
+				await deleteBackup({ platform, store: backupStore, signal }, journal, backup);
+			}),
 	};
 }

@@ -201,3 +201,18 @@ it('backs up an empty journal only on request', async () => {
 	await installation.runBackup({ isForced: true });
 	expect(await installation.listBackups()).toMatchObject([{ manifest: { eventCount: 0 } }]);
 });
+
+it('does not replace a backup with a snapshot that could not be restored', async () => {
+	const { installation, journal, storage } = await setUpBackup();
+	await installation.runBackup();
+	const expectedKeys = await storage.listKeys();
+	await journal.database.runQuery((_, connection) =>
+		connection.executeScript(
+			`pragma foreign_keys = off; update events set group_id = 'absent'`,
+		),
+	);
+	await expect(installation.runBackup({ isForced: true })).rejects.toMatchObject({
+		code: 'journalDamaged',
+	});
+	expect(await storage.listKeys()).toEqual(expectedKeys);
+});

@@ -1,6 +1,6 @@
 import type { Clock } from '@/platform/clock';
 
-export interface DeadlineTimer {
+interface DeadlineTimer {
 	/** Replaces the previous deadline. */
 	readonly start: (delayMs: number) => void;
 	readonly cancel: () => void;

@@ -12,19 +12,10 @@ import { countActiveEvents } from './backup-content';
 import { getSnapshotKey, parsePhotoKey, type BackupManifest } from './backup-format';
 import type { PhotoFile } from './photo-upload';
 import { selectEventVersions } from './restore-impact';
-import { eraseDeviceLocalData, runWithSnapshot } from './snapshot-file';
+import { eraseDeviceLocalData, findSnapshotDefect, runWithSnapshot } from './snapshot-file';
 import type { StoreContext } from './transfer';
 
 const LOCAL_URI_PATTERN = new RegExp(`^${PHOTO_DIRECTORY}/[\\w-]+\\.jpg$`);
-
-/** Each query returns a row only when the snapshot has the defect. */
-const QUERIES_BY_DEFECT = {
-	'fails integrity_check': `select 1 from pragma_integrity_check where integrity_check <> 'ok'`,
-	'fails foreign_key_check': 'pragma foreign_key_check',
-	'contains a trigger or a view': `select 1 from sqlite_master where type not in ('table', 'index')`,
-	'contains an invalid event id': `select 1 from events where id = '' or id glob '*[^0-9A-Za-z_-]*'`,
-	'has no settings row': 'select 1 where not exists (select 1 from settings)',
-};
 
 /** A verified and migrated snapshot in the staging directory. */
 export interface StagedSnapshot {
@@ -38,7 +29,6 @@ function createDamageError(defect: string, cause?: unknown): BackupError {
 }
 
 async function verifyAndMigrate(executor: QueryExecutor, connection: SqlConnection): Promise<void> {
-	await connection.executeScript('pragma trusted_schema = off; pragma cache_size = -65536');
 	const version = await readSchemaVersion(connection);
 	if (version > SCHEMA_VERSION)
 		throw new BackupError(
@@ -46,9 +36,8 @@ async function verifyAndMigrate(executor: QueryExecutor, connection: SqlConnecti
 			`The snapshot has user_version ${version}, expected at most ${SCHEMA_VERSION}`,
 		);
 	if (version < 1) throw createDamageError(`has user_version ${version}`);
-	for (const [defect, query] of Object.entries(QUERIES_BY_DEFECT)) {
-		if ((await connection.queryRows(query, [])).length > 0) throw createDamageError(defect);
-	}
+	const defect = await findSnapshotDefect(connection);
+	if (defect) throw createDamageError(defect);
 	await migrateDatabase(connection);
 	// Rejects when a table or a column is absent.
 	for (const table of Object.values(schema)) await executor.select().from(table).limit(1);

@@ -19,7 +19,7 @@ import type { StagedSnapshot } from './restore-snapshot';
 import { runWithSnapshot } from './snapshot-file';
 
 /** What the restored journal takes over from the one that it replaces. */
-export interface InheritedState {
+interface InheritedState {
 	readonly draftRows: readonly (typeof drafts.$inferSelect)[];
 	readonly backupEnabled: boolean;
 }

@@ -1,4 +1,5 @@
 import { SCHEMA_VERSION } from '@/db/migration-runner';
+import { BackupError } from '@/domain/backup-errors';
 
 import { getCurrentInstant } from '../current-time';
 import type { RestorableBackup } from './backup-catalog';
@@ -11,7 +12,7 @@ import {
 	type BackupManifest,
 } from './backup-format';
 import { IS_PENDING_PHOTO, type UploadContext } from './photo-upload';
-import { eraseDeviceLocalData, runWithSnapshot } from './snapshot-file';
+import { eraseDeviceLocalData, findSnapshotDefect, runWithSnapshot } from './snapshot-file';
 import { runWithTemporaryDirectory } from './transfer';
 
 function tryWriteSnapshot({ journal, platform }: UploadContext, path: string): Promise<boolean> {
@@ -33,6 +34,11 @@ export function uploadSnapshot(context: UploadContext): Promise<RestorableBackup
 		const createdAt = getCurrentInstant(platform.clock);
 		const summary = await runWithSnapshot(platform, snapshotPath, async (snapshot) => {
 			await eraseDeviceLocalData(snapshot);
+			// A snapshot that a restore would refuse must not supersede the earlier backups.
+			const defect = await snapshot.runQuery((_, connection) =>
+				findSnapshotDefect(connection),
+			);
+			if (defect) throw new BackupError('journalDamaged', `The journal ${defect}`);
 			return snapshot.runQuery(summarizeContent);
 		});
 		const manifest: BackupManifest = {

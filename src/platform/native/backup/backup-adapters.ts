@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { BackupPlatform, CloudStorage } from '@/platform/backup-platform';
 
 import { getFileUri } from '../native-file-store';
-import type * as GoogleDriveStorage from './google-drive-storage';
+import { createGoogleDriveStorage } from './google-drive-storage';
 import { createICloudBackupStore, type ICloudContainerModule } from './icloud-backup-store';
 import { isInternetReachable, nativeNetworkMonitor } from './native-network-monitor';
 
@@ -27,8 +27,8 @@ function createCloudStorage(): CloudStorage | null {
 	if (Platform.OS === 'ios') return iCloudContainerId ? createICloudStorage() : null;
 	if (!isGoogleDriveEnabled) return null;
 	// eslint-disable-next-line @typescript-eslint/no-require-imports -- Google Sign-In is linked on Android only.
-	const googleDriveStorage: typeof GoogleDriveStorage = require('./google-drive-storage');
-	return googleDriveStorage.createGoogleDriveStorage();
+	const { GoogleSignin } = require('@react-native-google-signin/google-signin');
+	return createGoogleDriveStorage(GoogleSignin);
 }
 
 export function createBackupAdapters(): BackupPlatform {

@@ -1,4 +1,4 @@
-import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import type { GoogleSignin } from '@react-native-google-signin/google-signin';
 
 import { BackupError } from '@/domain/backup-errors';
 import type { CloudStorage } from '@/platform/backup-platform';
@@ -13,48 +13,51 @@ const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 /** `getTokens` rejects with one code for every failure; only the message names the cause. */
 const NETWORK_ERROR_PATTERN = /network|timeout|unavailable/i;
 
-const googleTokenSource: AccessTokenSource = {
-	async getAccessToken() {
-		if (!GoogleSignin.hasPreviousSignIn())
-			throw new BackupError('signedOut', 'No Google account is signed in');
-		try {
-			return (await GoogleSignin.getTokens()).accessToken;
-		} catch (cause) {
-			const isOffline =
-				NETWORK_ERROR_PATTERN.test(String(cause)) || !(await isInternetReachable());
-			throw new BackupError(isOffline ? 'offline' : 'signedOut', 'getTokens failed', {
-				cause,
-			});
-		}
-	},
-	invalidateAccessToken: (accessToken) => GoogleSignin.clearCachedAccessToken(accessToken),
-};
+type SignInClient = typeof GoogleSignin;
 
-async function chooseGoogleAccount(): Promise<boolean> {
+function createTokenSource(signInClient: SignInClient): AccessTokenSource {
+	return {
+		async getAccessToken() {
+			if (!signInClient.hasPreviousSignIn())
+				throw new BackupError('signedOut', 'No Google account is signed in');
+			try {
+				return (await signInClient.getTokens()).accessToken;
+			} catch (cause) {
+				const isOffline =
+					NETWORK_ERROR_PATTERN.test(String(cause)) || !(await isInternetReachable());
+				throw new BackupError(isOffline ? 'offline' : 'signedOut', 'getTokens failed', {
+					cause,
+				});
+			}
+		},
+		invalidateAccessToken: (accessToken) => signInClient.clearCachedAccessToken(accessToken),
+	};
+}
+
+async function chooseGoogleAccount(signInClient: SignInClient): Promise<boolean> {
 	if (!(await isInternetReachable()))
 		throw new BackupError('offline', 'Google sign-in requires a connection');
 	try {
-		await GoogleSignin.hasPlayServices();
+		await signInClient.hasPlayServices();
 		// While an account is signed in, `signIn` returns it without showing the account list.
-		if (GoogleSignin.hasPreviousSignIn()) await GoogleSignin.signOut();
-		return (await GoogleSignin.signIn()).type === 'success';
+		if (signInClient.hasPreviousSignIn()) await signInClient.signOut();
+		return (await signInClient.signIn()).type === 'success';
 	} catch (cause) {
 		throw new BackupError('signedOut', 'Google sign-in failed', { cause });
 	}
 }
 
-/** Importing this module throws on iOS, where Google Sign-In is not linked. */
-export function createGoogleDriveStorage(): CloudStorage {
-	GoogleSignin.configure({ scopes: [APP_DATA_SCOPE] });
+export function createGoogleDriveStorage(signInClient: SignInClient): CloudStorage {
+	signInClient.configure({ scopes: [APP_DATA_SCOPE] });
 	return {
 		serviceName: 'Google Drive',
 		store: createDriveBackupStore(
-			createDriveClient(sendNativeRequest, googleTokenSource),
+			createDriveClient(sendNativeRequest, createTokenSource(signInClient)),
 			API_ORIGIN,
 		),
 		accountPicker: {
-			hasAccount: GoogleSignin.hasPreviousSignIn,
-			chooseAccount: chooseGoogleAccount,
+			hasAccount: signInClient.hasPreviousSignIn,
+			chooseAccount: () => chooseGoogleAccount(signInClient),
 		},
 	};
 }

@@ -89,7 +89,7 @@ export function createICloudBackupStore({
 		}
 	}
 
-	/** Without eviction, each photo occupies the phone twice. The system also evicts when it must. */
+	/** Frees the container's copy. After a failure, the system evicts it when storage runs low. */
 	function tryEvictItem(key: string): Promise<void> {
 		return container.evictItem(key).catch(() => undefined);
 	}
@@ -97,11 +97,11 @@ export function createICloudBackupStore({
 	return {
 		put: (key, sourcePath, signal) =>
 			runOperation(signal, async () => {
-				if (!(await container.getItemState(key)))
-					await container.importItem(key, getFileUri(sourcePath));
+				const isNewItem = !(await container.getItemState(key));
+				if (isNewItem) await container.importItem(key, getFileUri(sourcePath));
 				await waitForTransfer(key, 'isUploaded', signal).catch(async (error) => {
 					// No listing includes an unconfirmed item, so nothing else would remove it.
-					await container.deleteItem(key).catch(() => undefined);
+					if (isNewItem) await container.deleteItem(key).catch(() => undefined);
 					throw error;
 				});
 				await tryEvictItem(key);
