@@ -6,7 +6,7 @@ import { createTestLockDevice, getOpenJournal, isAppLocked } from '@dev/testing/
 
 import { eraseJournal, type LockSession } from './lock-session';
 import { createPasscode } from './passcode-service';
-import { syncNotifications } from '../reminders/notification-sync';
+import { startNotificationSync } from '../reminders/notification-sync';
 import { startSystemSearchSync } from '../system-search/system-search-sync';
 
 const INJECTED_ERROR = new Error('Injected failure');
@@ -31,7 +31,7 @@ async function createPopulatedDevice() {
 		await fileStore.writeFile(path, new Uint8Array(1));
 	await secretStore.writeSecret('installationId', 'previous-installation');
 	await startSystemSearchSync(journal, platform).waitUntilIdle();
-	await syncNotifications(journal, notificationScheduler);
+	await startNotificationSync(journal, notificationScheduler).waitUntilIdle();
 	notificationScheduler.store.setState(({ pending }) => ({ delivered: pending.slice(0, 1) }));
 	expect(notificationScheduler.store.getState().delivered).toHaveLength(1);
 	await createPasscode(await launchApp(), '1234');
