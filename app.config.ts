@@ -1,6 +1,40 @@
 import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.DAYMARK_APPLICATION_ID ?? 'app.daymark.journal';
+const googleMapsApiKey = process.env.DAYMARK_GOOGLE_MAPS_API_KEY;
+const iCloudContainerId = process.env.DAYMARK_ICLOUD_CONTAINER_ID;
+const isWatchEnabled = process.env.DAYMARK_WATCH !== '0';
+
+/** Declared by the project template or by a library, for a feature that this app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+	'android.permission.ACCESS_WIFI_STATE',
+	'android.permission.READ_EXTERNAL_STORAGE',
+	'android.permission.READ_MEDIA_IMAGES',
+	'android.permission.SYSTEM_ALERT_WINDOW',
+	'android.permission.WRITE_CONTACTS',
+	'android.permission.WRITE_EXTERNAL_STORAGE',
+	// From Maven dependencies: WorkManager, Firebase Messaging and the install referrer.
+	'android.permission.FOREGROUND_SERVICE',
+	'com.google.android.c2dm.permission.RECEIVE',
+	'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+	// From ShortcutBadger, a Maven dependency of expo-notifications.
+	'android.permission.READ_APP_BADGE',
+	'com.anddoes.launcher.permission.UPDATE_COUNT',
+	'com.htc.launcher.permission.READ_SETTINGS',
+	'com.htc.launcher.permission.UPDATE_SHORTCUT',
+	'com.huawei.android.launcher.permission.CHANGE_BADGE',
+	'com.huawei.android.launcher.permission.READ_SETTINGS',
+	'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+	'com.majeur.launcher.permission.UPDATE_BADGE',
+	'com.oppo.launcher.permission.READ_SETTINGS',
+	'com.oppo.launcher.permission.WRITE_SETTINGS',
+	'com.sec.android.provider.badge.permission.READ',
+	'com.sec.android.provider.badge.permission.WRITE',
+	'com.sonyericsson.home.permission.BROADCAST_BADGE',
+	'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+	'me.everything.badger.permission.BADGE_COUNT_READ',
+	'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
 	name: 'Daymark',
@@ -10,7 +44,18 @@ const config: ExpoConfig = {
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
 	icon: './assets/icon.png',
-	ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+	ios: {
+		bundleIdentifier: applicationId,
+		appleTeamId: process.env.DAYMARK_APPLE_TEAM_ID,
+		config: { usesNonExemptEncryption: false },
+		entitlements: iCloudContainerId
+			? {
+					'com.apple.developer.icloud-container-identifiers': [iCloudContainerId],
+					'com.apple.developer.icloud-services': ['CloudDocuments'],
+					'com.apple.developer.ubiquity-container-identifiers': [iCloudContainerId],
+				}
+			: {},
+	},
 	android: {
 		package: applicationId,
 		// Auto Backup would copy the database to another device without its passcode.
@@ -21,12 +66,7 @@ const config: ExpoConfig = {
 			backgroundColor: '#18181B',
 		},
 		permissions: ['ACCESS_MEDIA_LOCATION', 'SCHEDULE_EXACT_ALARM'],
-		blockedPermissions: [
-			'android.permission.READ_MEDIA_IMAGES',
-			'android.permission.SYSTEM_ALERT_WINDOW',
-			'android.permission.WRITE_CONTACTS',
-			'android.permission.WRITE_EXTERNAL_STORAGE',
-		],
+		blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
 	},
 	web: { output: 'single', favicon: './assets/icon.png' },
 	plugins: [
@@ -59,6 +99,8 @@ const config: ExpoConfig = {
 					'Daymark uses your location only when you add it to a memory.',
 				locationAlwaysPermission: false,
 				locationAlwaysAndWhenInUsePermission: false,
+				// expo-location links Core Motion, and App Store Connect rejects a build without this text.
+				motionUsagePermission: 'Daymark never reads your motion or fitness activity.',
 			},
 		],
 		[
@@ -70,12 +112,15 @@ const config: ExpoConfig = {
 			{ faceIDPermission: 'Daymark uses Face ID to unlock your journal.' },
 		],
 		'expo-secure-store',
+		'./plugins/with-local-notifications-only',
 		['expo-notifications', { icon: './assets/notification-icon.png' }],
-		['react-native-maps', { androidGoogleMapsApiKey: process.env.DAYMARK_GOOGLE_MAPS_API_KEY }],
+		['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+		['./plugins/with-wear-app', { isEnabled: isWatchEnabled }],
+		...(isWatchEnabled ? ['@bacons/apple-targets'] : []),
 	],
 	extra: {
-		hasGoogleMapsKey: Boolean(process.env.DAYMARK_GOOGLE_MAPS_API_KEY),
-		iCloudContainerId: process.env.DAYMARK_ICLOUD_CONTAINER_ID,
+		hasGoogleMapsKey: Boolean(googleMapsApiKey),
+		iCloudContainerId,
 		isGoogleDriveEnabled: process.env.DAYMARK_GOOGLE_DRIVE === '1',
 	},
 };

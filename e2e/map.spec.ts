@@ -53,7 +53,7 @@ test('lists the events at identical coordinates, without deleted ones', async ({
 
 	await getEventRow(app, 'Dinner').click();
 	await pressButton(app, 'Delete');
-	await pressButton(app.getByRole('alertdialog'), 'Delete');
+	await pressButton(app.getByRole('dialog'), 'Delete');
 	await pressButton(app.getByRole('dialog', { name: '1 memory' }), 'Close');
 	await expect(getPins(app)).toHaveAccessibleName('Breakfast at 51.5000° N, 0.1200° W');
 });

@@ -8,7 +8,7 @@ import { createPinGrid, WORLD_PIN_GRID } from '@/domain/pin-grid';
 import { useMapPins } from '@/hooks/use-map-queries';
 
 import { PinMap } from './pin-map';
-import { PinSheet } from './pin-sheet';
+import { PinPreviewSheet } from './pin-preview-sheet';
 import { IconButton } from '../ui/icon-button';
 import { NoticeBanner } from '../ui/notice-banner';
 
@@ -55,7 +55,9 @@ export function JournalMap({
 					/>
 				</View>
 			)}
-			{selectedPin && <PinSheet pin={selectedPin} onClose={() => setSelectedPin(null)} />}
+			{selectedPin && (
+				<PinPreviewSheet pin={selectedPin} onClose={() => setSelectedPin(null)} />
+			)}
 		</View>
 	);
 }

@@ -12,13 +12,13 @@ import { AppText } from '../ui/app-text';
 import { QueryBoundary } from '../ui/status-message';
 import { TextButton } from '../ui/text-button';
 
-interface PinSheetProps {
+interface PinPreviewSheetProps {
 	readonly pin: MapPin;
 	readonly onClose: () => void;
 }
 
 /** Previews the events of a pin. It opens again after Back from one of them, unless none remains. */
-export function PinSheet({ pin, onClose }: PinSheetProps): ReactNode {
+export function PinPreviewSheet({ pin, onClose }: PinPreviewSheetProps): ReactNode {
 	const query = usePinnedEvents(pin.bounds);
 	const isListComplete = query.status === 'success' && !query.hasNextPage;
 	const eventCount = isListComplete ? query.items.length : pin.eventCount;

@@ -1,0 +1,14 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Removes the push entitlement that expo-notifications always adds. Must be listed before that
+ * plugin, because mods run in reverse order.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+module.exports = function withLocalNotificationsOnly(config) {
+	return withEntitlementsPlist(config, (modConfig) => {
+		delete modConfig.modResults['aps-environment'];
+		return modConfig;
+	});
+};
