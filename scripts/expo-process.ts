@@ -19,11 +19,13 @@ export function spawnExpo(
 	entryPoint: EntryPoint,
 ): ChildProcessByStdio<null, Readable, null> {
 	const nodeArguments = entryPoint === 'dev' ? ['--conditions=dev-entry'] : [];
+	// The browser build has no watch apps, and their plugin warns without an Apple team id.
+	const watchEnvironment = entryPoint === 'dev' ? { DAYMARK_WATCH: '0' } : {};
 	return spawn(
 		process.execPath,
 		[...nodeArguments, 'node_modules/expo/bin/cli', ...expoArguments],
 		{
-			env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+			env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...watchEnvironment },
 			stdio: ['ignore', 'pipe', 'inherit'],
 		},
 	);

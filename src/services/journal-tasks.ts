@@ -14,4 +14,5 @@ export function startJournalTasks(journal: JournalHandle, platform: DevicePlatfo
 	const sweep = sweepPhotoFiles(journal).catch(platform.reportError);
 	journal.addCloseHandler(() => sweep);
 	startNotificationSync(journal, platform.notificationScheduler);
+	platform.pdfRenderer.clearCache().catch(platform.reportError);
 }

@@ -10,7 +10,7 @@ import type { TimelineFilter } from '@/domain/timeline-filter';
 import type { JournalHandle } from '../journal';
 import { selectSummaryPage } from './event-summary-query';
 
-function createFilterCondition(filter: TimelineFilter): SQL | undefined {
+export function createFilterCondition(filter: TimelineFilter): SQL | undefined {
 	switch (filter.type) {
 		case 'all':
 			return undefined;

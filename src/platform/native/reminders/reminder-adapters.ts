@@ -57,9 +57,7 @@ function subscribeToTaps(listener: (eventId: string) => void): Unsubscribe {
 
 export function createReminderAdapters(): ReminderPlatform {
 	const exactAlarms =
-		Platform.OS === 'android'
-			? requireNativeModule<ExactAlarmModule>('DaymarkExactAlarms')
-			: null;
+		Platform.OS === 'android' ? requireNativeModule<ExactAlarmModule>('ExactAlarms') : null;
 	// Without a handler, a notification that fires in the foreground is not shown.
 	Notifications.setNotificationHandler({
 		handleNotification: async () => ({
