@@ -8,7 +8,7 @@ import { DatePicker } from '../calendar/month-calendar';
 import { SheetRow } from '../overlays/sheet-row';
 import { RowGroup } from '../ui/row-group';
 
-export interface DateRange {
+interface DateRange {
 	readonly startDate: CalendarDate;
 	readonly endDate: CalendarDate;
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatEventCount } from '@/domain/number-format';
-import { isLargeExport, type PdfSelection } from '@/services/pdf/pdf-selection';
+import { isLargeExport } from '@/services/pdf/pdf-selection';
 
-import { ExportProgressSheet } from './export-progress-sheet';
+import { ExportProgressSheet, type PdfSelection } from './export-progress-sheet';
 import { useConfirmation } from '../overlays/confirmation-provider';
 import { TextButton } from '../ui/text-button';
 
@@ -18,9 +18,9 @@ export function ExportButton({ selection, isDisabled }: ExportButtonProps): Reac
 
 	async function startExport(): Promise<void> {
 		const isConfirmed =
-			!isLargeExport(selection) ||
+			!isLargeExport(selection.eventCount) ||
 			(await requestConfirmation({
-				title: `Export ${formatEventCount(selection.eventIds.length)}?`,
+				title: `Export ${formatEventCount(selection.eventCount)}?`,
 				message:
 					'This can take a long time, and the PDF may be too large to send by email. A group or a shorter date range makes a smaller one.',
 				confirmLabel: 'Export',

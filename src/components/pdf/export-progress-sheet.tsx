@@ -7,7 +7,6 @@ import { useLockSession } from '@/providers/lock-provider';
 import { usePlatform } from '@/providers/platform-provider';
 import { PdfError, type PdfErrorCode } from '@/services/pdf/pdf-error';
 import { exportPdf } from '@/services/pdf/pdf-export';
-import type { PdfSelection } from '@/services/pdf/pdf-selection';
 import { waitUntilJournalVisible } from '@/services/pdf/share-gate';
 
 import { ModalSheet } from '../overlays/modal-sheet';
@@ -15,6 +14,12 @@ import { describeFailure, useToasts } from '../overlays/use-toasts';
 import { AppText } from '../ui/app-text';
 import { ProgressBar } from '../ui/progress-bar';
 import { LoadingIndicator } from '../ui/status-message';
+
+export interface PdfSelection {
+	readonly title: string;
+	readonly eventCount: number;
+	readonly listEventIds: () => Promise<readonly string[]>;
+}
 
 interface ExportProgressSheetProps {
 	readonly selection: PdfSelection;
@@ -41,12 +46,13 @@ export function ExportProgressSheet({ selection, onClose }: ExportProgressSheetP
 	const { showToast } = useToasts();
 	const lock = useLockSession();
 	const [completedCount, setCompletedCount] = useState(0);
-	const totalCount = selection.eventIds.length;
+	const totalCount = selection.eventCount;
 
 	const runExport = useEffectEvent(async (signal: AbortSignal) => {
 		try {
 			const { unreadablePhotoCount } = await exportPdf(journal, platform, {
-				...selection,
+				title: selection.title,
+				eventIds: await selection.listEventIds(),
 				signal,
 				onProgress: setCompletedCount,
 				waitUntilShareable: () => waitUntilJournalVisible(lock),

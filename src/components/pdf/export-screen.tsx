@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { addCalendarDays } from '@/domain/calendar-date';
-import type { TimelineFilter } from '@/domain/timeline-filter';
-import { useExportEventIds } from '@/hooks/use-export-event-ids';
+import { useExportEventCount } from '@/hooks/use-export-event-count';
 import { useGroups } from '@/hooks/use-group-query';
 import { useCurrentDate } from '@/providers/clock-provider';
+import { useJournal } from '@/providers/journal-provider';
+import { listExportEventIds, type ExportFilter } from '@/services/pdf/pdf-selection';
 
 import { DateRangeRows } from './date-range-rows';
 import { ExportButton } from './export-button';
@@ -24,7 +25,7 @@ type ScopeName = (typeof SCOPE_NAMES)[number];
 
 interface ExportScope {
 	readonly label: string;
-	readonly filter: TimelineFilter;
+	readonly filter: ExportFilter;
 	readonly documentTitle: string;
 	readonly emptyDescription: string;
 	readonly controls?: ReactNode;
@@ -69,11 +70,12 @@ function useExportScopes(): Record<ScopeName, ExportScope> {
 }
 
 export function ExportScreen(): ReactNode {
+	const journal = useJournal();
 	const scopes = useExportScopes();
 	const [selectedName, setSelectedName] = useState<ScopeName>('all');
 	const { filter, documentTitle, emptyDescription, controls } = scopes[selectedName];
-	const query = useExportEventIds(filter);
-	const eventIds = query.data ?? [];
+	const query = useExportEventCount(filter);
+	const eventCount = query.data ?? 0;
 
 	return (
 		<TitledScreen title="Export as PDF">
@@ -91,8 +93,8 @@ export function ExportScreen(): ReactNode {
 				</View>
 				{controls}
 				<QueryBoundary query={query}>
-					{eventIds.length > 0 ? (
-						<ExportSummary eventCount={eventIds.length} />
+					{eventCount > 0 ? (
+						<ExportSummary eventCount={eventCount} />
 					) : (
 						<StatusMessage
 							icon={FileText}
@@ -104,9 +106,13 @@ export function ExportScreen(): ReactNode {
 			</ScrollView>
 			<View className="px-4 pt-2 pb-4">
 				<ExportButton
-					selection={{ title: documentTitle, eventIds }}
-					// While fetching, `eventIds` still belongs to the previous filter.
-					isDisabled={query.isFetching || eventIds.length === 0}
+					selection={{
+						title: documentTitle,
+						eventCount,
+						listEventIds: () => listExportEventIds(journal, filter),
+					}}
+					// While fetching, `eventCount` still belongs to the previous filter.
+					isDisabled={query.isFetching || eventCount === 0}
 				/>
 			</View>
 		</TitledScreen>

@@ -13,7 +13,11 @@ export function SharePdfButton({ event }: { readonly event: EventDetail }): Reac
 			<IconButton label="Share as PDF" icon={Share} onPress={() => setIsExporting(true)} />
 			{isExporting && (
 				<ExportProgressSheet
-					selection={{ title: event.title, eventIds: [event.id] }}
+					selection={{
+						title: event.title,
+						eventCount: 1,
+						listEventIds: async () => [event.id],
+					}}
 					onClose={() => setIsExporting(false)}
 				/>
 			)}

@@ -17,7 +17,7 @@ import type { FileWriter } from '@/platform/file-store';
 
 import { PdfError } from './pdf-error';
 
-export interface PdfMerger {
+interface PdfMerger {
 	/** Rejects an input that is invalid or has fewer than `minPageCount` pages. */
 	readonly appendDocument: (pdfBytes: Uint8Array, minPageCount: number) => Promise<void>;
 	/** Writes the structures that make the output a valid PDF. */

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { addTestEvent, openTestJournal } from '@dev/testing/test-journal';
 
-import { isLargeExport, listExportEventIds } from './pdf-selection';
+import { countExportEvents, isLargeExport, listExportEventIds } from './pdf-selection';
 import { softDeleteEvent } from '../events/event-service';
 
 it('lists the active events of a date range oldest first, with both ends included', async () => {
@@ -16,16 +16,12 @@ it('lists the active events of a date range oldest first, with both ends include
 		await addTestEvent(journal, { occurredAt: '2026-06-15T12:00:00' }),
 	);
 
-	expect(
-		await listExportEventIds(journal, {
-			type: 'dateRange',
-			startDate: '2026-06-01',
-			endDate: '2026-06-30',
-		}),
-	).toEqual([firstId, lastId]);
+	const filter = { type: 'dateRange', startDate: '2026-06-01', endDate: '2026-06-30' };
+	expect(await listExportEventIds(journal, filter)).toEqual([firstId, lastId]);
+	expect(await countExportEvents(journal, filter)).toBe(2);
+	expect(await countExportEvents(journal, { type: 'all' })).toBe(4);
 });
 
 it('classifies an export as large from 201 events', () => {
-	expect(isLargeExport({ title: '', eventIds: Array(200).fill('') })).toBe(false);
-	expect(isLargeExport({ title: '', eventIds: Array(201).fill('') })).toBe(true);
+	expect([200, 201].map(isLargeExport)).toEqual([false, true]);
 });

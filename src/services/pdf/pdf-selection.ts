@@ -1,27 +1,32 @@
+import { and } from 'drizzle-orm';
+
+import { IS_ACTIVE_EVENT } from '@/db/predicates';
+import { events } from '@/db/schema';
 import type { TimelineFilter } from '@/domain/timeline-filter';
 
-import { selectTimelineKeys } from '../events/timeline-service';
+import { createFilterCondition, selectTimelineKeys } from '../events/timeline-service';
 import type { JournalHandle } from '../journal';
 
 export const MAX_PRINTED_PHOTO_COUNT = 4;
 const LARGE_EXPORT_EVENT_COUNT = 200;
 
-export interface PdfSelection {
-	/** The document's title, from which the file name is derived. */
-	readonly title: string;
-	/** In page order. */
-	readonly eventIds: readonly string[];
-}
+export type ExportFilter = Exclude<TimelineFilter, { type: 'tag' }>;
 
 /** A large export starts only after a warning. */
-export function isLargeExport({ eventIds }: PdfSelection): boolean {
-	return eventIds.length > LARGE_EXPORT_EVENT_COUNT;
+export function isLargeExport(eventCount: number): boolean {
+	return eventCount > LARGE_EXPORT_EVENT_COUNT;
+}
+
+export function countExportEvents(journal: JournalHandle, filter: ExportFilter): Promise<number> {
+	return journal.database.runQuery((executor) =>
+		executor.$count(events, and(IS_ACTIVE_EVENT, createFilterCondition(filter))),
+	);
 }
 
 /** Returns the ids of the matching events, oldest first. */
 export async function listExportEventIds(
 	journal: JournalHandle,
-	filter: TimelineFilter,
+	filter: ExportFilter,
 ): Promise<string[]> {
 	const keys = await journal.database.runQuery((executor) =>
 		selectTimelineKeys(executor, filter, null, -1),

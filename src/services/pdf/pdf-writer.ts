@@ -8,7 +8,6 @@ import { rejectOnAbort, rejectOnForegroundTimeout, throwIfCancelled } from './in
 import { selectPaperSize } from './paper-size';
 import { PdfError } from './pdf-error';
 import { createDocumentHtml, createEventHtml } from './pdf-html';
-import type { PdfSelection } from './pdf-selection';
 import { createStyleSheet } from './pdf-styles';
 import { embedPhotos } from './photo-embedding';
 import { findEvent } from '../events/event-detail-query';
@@ -16,7 +15,11 @@ import type { JournalHandle } from '../journal';
 
 export type PdfExportPlatform = CorePlatform & PdfPlatform & Pick<PhotoPlatform, 'imageResizer'>;
 
-export interface PdfJob extends PdfSelection {
+export interface PdfJob {
+	/** The document's title, from which the file name is derived. */
+	readonly title: string;
+	/** In page order. */
+	readonly eventIds: readonly string[];
 	readonly signal: AbortSignal;
 	readonly onProgress: (completedCount: number) => void;
 }
