@@ -1,3 +1,13 @@
+import { createReader } from 'exifreader/core';
+import { png, webp } from 'exifreader/formats';
+import { Orientation } from 'exifreader/tags/exif';
+
+import { applyOrientation } from './image-orientation';
+
+/** Chromium ignores the orientation of a WebP file, and of a PNG file with EXIF after its pixels. */
+const orientationReader = createReader({ formats: [png, webp], tags: [Orientation] });
+const CHUNK_HEADER_BYTES = 8;
+
 function decodeInWorker(blob: Blob): Promise<ImageBitmap> {
 	const worker = new Worker(new URL('./image-decoder-worker', window.location.href));
 	return new Promise<ImageBitmap>((resolve, reject) => {
@@ -9,6 +19,14 @@ function decodeInWorker(blob: Blob): Promise<ImageBitmap> {
 }
 
 /** Returns the upright image. Chromium decodes neither HEIC nor TIFF, so a worker does. */
-export function decodeImage(blob: Blob): Promise<ImageBitmap> {
-	return createImageBitmap(blob).catch(() => decodeInWorker(blob));
+export async function decodeImage(blob: Blob): Promise<ImageBitmap> {
+	const bytes = new Uint8Array(await blob.arrayBuffer());
+	const tags = await orientationReader.load(bytes, { includeOffsets: true }).catch(() => null);
+	const orientation = tags?.exif?.Orientation?.value;
+	if (!orientation) return createImageBitmap(blob).catch(() => decodeInWorker(blob));
+	// Erasing the EXIF data keeps a browser that does apply it from rotating the image again.
+	for (const { type, start, end } of tags.metadataRange?.blocks ?? []) {
+		if (type === 'exif') bytes.fill(0, start + CHUNK_HEADER_BYTES, end);
+	}
+	return applyOrientation(await createImageBitmap(new Blob([bytes])), Number(orientation));
 }
