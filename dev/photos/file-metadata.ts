@@ -10,7 +10,7 @@ export async function readFileMetadata(filePath: string): Promise<PhotoMetadata>
 		const { metadata } = await readPhotoMetadata({
 			byteLength: fstatSync(descriptor).size,
 			async readPrefix(length) {
-				const bytes = new Uint8Array(length);
+				const bytes = Buffer.allocUnsafeSlow(length);
 				return bytes.subarray(0, readSync(descriptor, bytes, 0, length, 0));
 			},
 		});

@@ -6,9 +6,9 @@ import { createXmpLookup } from './xmp-properties';
 function selectFrom(exifTags: Record<string, unknown>, xmpContent = '', iptcDateTime = '') {
 	return selectMetadata({
 		getExifTag: (name) => exifTags[name],
-		getXmpProperty: createXmpLookup(
-			`<rdf:RDF><rdf:Description>${xmpContent}</rdf:Description></rdf:RDF>`,
-		),
+		getXmpProperty: createXmpLookup([
+			Buffer.from(`<rdf:RDF><rdf:Description>${xmpContent}</rdf:Description></rdf:RDF>`),
+		]),
 		getPickerTag: () => undefined,
 		iptcDateTime,
 	});

@@ -9,14 +9,13 @@ import {
 	parsePositiveNumber,
 	parseText,
 } from './value-parsers';
-import type { XmpLookup } from './xmp-properties';
 
 type TagLookup = (name: string) => unknown;
 
 /** Each lookup returns a raw value, which has not been validated. */
 export interface TagSources {
 	readonly getExifTag: TagLookup;
-	readonly getXmpProperty: XmpLookup;
+	readonly getXmpProperty: TagLookup;
 	readonly getPickerTag: TagLookup;
 	readonly iptcDateTime: string;
 }
@@ -29,11 +28,11 @@ function selectCaptureTime(sources: TagSources): CaptureTime | null {
 	const { getExifTag, getXmpProperty, getPickerTag, iptcDateTime } = sources;
 	return (
 		parseCaptureTime(getExifTag('DateTimeOriginal'), getExifTag('OffsetTimeOriginal')) ??
-		parseCaptureTime(getXmpProperty('exif', 'DateTimeOriginal')) ??
-		parseCaptureTime(getXmpProperty('photoshop', 'DateCreated')) ??
+		parseCaptureTime(getXmpProperty('DateTimeOriginal')) ??
+		parseCaptureTime(getXmpProperty('DateCreated')) ??
 		parseCaptureTime(iptcDateTime) ??
 		parseCaptureTime(getExifTag('DateTimeDigitized'), getExifTag('OffsetTimeDigitized')) ??
-		parseCaptureTime(getXmpProperty('xmp', 'CreateDate')) ??
+		parseCaptureTime(getXmpProperty('CreateDate')) ??
 		parseCaptureTime(getPickerTag('DateTimeOriginal'), getPickerTag('OffsetTimeOriginal')) ??
 		parseCaptureTime(getPickerTag('DateTimeDigitized'), getPickerTag('OffsetTimeDigitized'))
 	);
@@ -41,39 +40,34 @@ function selectCaptureTime(sources: TagSources): CaptureTime | null {
 
 /** Each field takes its first valid source, independently of the other fields. */
 export function selectMetadata(sources: TagSources): PhotoMetadata {
-	const { getExifTag, getXmpProperty, getPickerTag } = sources;
-	const listLookups = (xmpPrefix: 'exif' | 'tiff'): TagLookup[] => [
-		getExifTag,
-		(name) => getXmpProperty(xmpPrefix, name),
-		getPickerTag,
-	];
-	const selectText = (name: string): string | null =>
-		findFirstValid(listLookups('tiff'), (getTag) => parseText(getTag(name)));
-	const selectNumber = (name: string, maxValue: number): number | null =>
-		findFirstValid(listLookups('exif'), (getTag) =>
-			parsePositiveNumber(getTag(name), maxValue),
-		);
+	const lookups = [sources.getExifTag, sources.getXmpProperty, sources.getPickerTag];
+	const captureTime = selectCaptureTime(sources);
+	const position = findFirstValid(lookups, parseGpsPosition);
 	return {
-		takenAt: null,
-		takenAtOffsetMinutes: null,
-		...selectCaptureTime(sources),
-		gpsLat: null,
-		gpsLng: null,
-		...findFirstValid(listLookups('exif'), parseGpsPosition),
-		cameraMake: selectText('Make'),
-		cameraModel: selectText('Model'),
-		lensModel:
-			parseLensModel(getExifTag('LensModel')) ??
-			parseLensModel(getXmpProperty('exifEX', 'LensModel')) ??
-			parseLensModel(getXmpProperty('aux', 'Lens')) ??
-			parseLensModel(getPickerTag('LensModel')),
-		focalLengthMm: selectNumber('FocalLength', MAX_FOCAL_LENGTH_MM),
-		fNumber: selectNumber('FNumber', MAX_F_NUMBER),
-		exposureSeconds: selectNumber('ExposureTime', MAX_EXPOSURE_SECONDS),
-		iso:
-			parseIsoSpeed(getExifTag('ISOSpeedRatings')) ??
-			parseIsoSpeed(getXmpProperty('exif', 'ISOSpeedRatings')) ??
-			parseIsoSpeed(getXmpProperty('exifEX', 'PhotographicSensitivity')) ??
-			parseIsoSpeed(getPickerTag('ISOSpeedRatings')),
+		takenAt: captureTime?.takenAt ?? null,
+		takenAtOffsetMinutes: captureTime?.takenAtOffsetMinutes ?? null,
+		gpsLat: position?.gpsLat ?? null,
+		gpsLng: position?.gpsLng ?? null,
+		cameraMake: findFirstValid(lookups, (getTag) => parseText(getTag('Make'))),
+		cameraModel: findFirstValid(lookups, (getTag) => parseText(getTag('Model'))),
+		lensModel: findFirstValid(
+			lookups,
+			(getTag) => parseLensModel(getTag('LensModel')) ?? parseLensModel(getTag('Lens')),
+		),
+		focalLengthMm: findFirstValid(lookups, (getTag) =>
+			parsePositiveNumber(getTag('FocalLength'), MAX_FOCAL_LENGTH_MM),
+		),
+		fNumber: findFirstValid(lookups, (getTag) =>
+			parsePositiveNumber(getTag('FNumber'), MAX_F_NUMBER),
+		),
+		exposureSeconds: findFirstValid(lookups, (getTag) =>
+			parsePositiveNumber(getTag('ExposureTime'), MAX_EXPOSURE_SECONDS),
+		),
+		iso: findFirstValid(
+			lookups,
+			(getTag) =>
+				parseIsoSpeed(getTag('ISOSpeedRatings')) ??
+				parseIsoSpeed(getTag('PhotographicSensitivity')),
+		),
 	};
 }

@@ -1,8 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import type { ExpandedTags } from 'exifreader/core';
 import { strFromU8 } from 'fflate';
 
-import { parseTags } from './exif-reader';
+import { parseTags, type TagSet } from './exif-reader';
 
 const START_OF_IMAGE = Uint8Array.of(0xff, 0xd8);
 const SEGMENT_SIGNATURE_PATTERN = /\xFF(?:\xE1..(?:Exif|http:\/\/ns\.adobe)|\xED..Photoshop)/s;
@@ -15,9 +14,9 @@ const MAX_GAP_BYTES = 256 * 1024;
  */
 export async function recoverJpegTags(
 	bytes: Uint8Array,
-	{ metadataRange }: ExpandedTags,
+	{ metadataRange }: TagSet,
 	remainingGapCount = MAX_GAP_COUNT,
-): Promise<ExpandedTags[]> {
+): Promise<TagSet[]> {
 	if (metadataRange?.complete === true || remainingGapCount === 0) return [];
 	const unreadBytes = bytes.subarray(metadataRange?.end);
 	const segmentOffset = strFromU8(unreadBytes.subarray(0, MAX_GAP_BYTES), true).search(

@@ -103,6 +103,22 @@ describe.each(FORMAT_CASES)('$name', ({ bytes, expected }) => {
 	});
 });
 
+it('joins an XMP packet that is split over extended JPEG segments', async () => {
+	const splitOffset = xmpPacket.indexOf('D850');
+	const segments = [xmpPacket.subarray(0, splitOffset), xmpPacket.subarray(splitOffset)].map(
+		(part) => {
+			const header = Buffer.from(
+				'\xFF\xE1..http://ns.adobe.com/xmp/extension/'.padEnd(79, '\0'),
+				'latin1',
+			);
+			header.writeUInt16BE(header.length + part.length - 2, 2);
+			return Buffer.concat([header, part]);
+		},
+	);
+	const jpeg = insertIntoJpeg(await createQuadrantImage().jpeg().toBuffer(), ...segments);
+	expect(await readMetadata(jpeg)).toEqual(FORMAT_FIXTURE_METADATA);
+});
+
 describe('prefix reading', () => {
 	const padding = Buffer.alloc(2_000_000);
 

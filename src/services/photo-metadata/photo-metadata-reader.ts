@@ -1,10 +1,9 @@
-import type { ExpandedTags } from 'exifreader/core';
 import { strFromU8 } from 'fflate';
 
 import type { PhotoMetadata } from '@/domain/photo';
 import type { PhotoSource } from '@/platform/photo-picker';
 
-import { getTagValue } from './exif-reader';
+import { getTagValue, type TagSet } from './exif-reader';
 import { selectMetadata } from './field-precedence';
 import { loadTagSets } from './tag-loader';
 import { findFirstValid, parseText } from './value-parsers';
@@ -21,7 +20,7 @@ function decodeIptcText(value: unknown): string {
 	return Array.isArray(value) ? strFromU8(Uint8Array.from(value), true) : '';
 }
 
-function countPixels({ file, png, gif, riff, exif }: ExpandedTags): number {
+function countPixels({ file, png, gif, riff, exif }: TagSet): number {
 	const multiplyTags = (group: object | undefined, ...names: [string, string]): number =>
 		Number(getTagValue(group, names[0])) * Number(getTagValue(group, names[1])) || 0;
 	// In other formats, the EXIF size often describes the image before it was edited.
@@ -40,7 +39,7 @@ export async function readPhotoMetadata(source: PhotoSource): Promise<PhotoMetad
 		pixelCount: tagSets.map(countPixels).find(Boolean) ?? 0,
 		metadata: selectMetadata({
 			getExifTag: (name) => findTag('exif', name),
-			getXmpProperty: createXmpLookup(tagSets.map(({ xmp }) => xmp?._raw).join('')),
+			getXmpProperty: createXmpLookup(tagSets.flatMap(({ xmpChunks }) => xmpChunks ?? [])),
 			getPickerTag: (name) => source.pickerExif?.[name],
 			iptcDateTime: ['Date Created', 'Time Created']
 				.map((name) => parseText(decodeIptcText(findTag('iptc', name))))

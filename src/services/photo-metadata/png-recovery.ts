@@ -1,9 +1,8 @@
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
-import type { ExpandedTags } from 'exifreader/core';
 import { strFromU8, strToU8 } from 'fflate';
 
 import { inflateBlock, MAX_INFLATED_BYTES } from './bounded-inflate';
-import { parseTags } from './exif-reader';
+import { parseTags, type TagSet } from './exif-reader';
 
 /** A chunk starts with a length field and ends with a checksum, both of this size. */
 const CHUNK_FIELD_BYTES = 4;
@@ -26,17 +25,17 @@ function decodeHeader(bytes: Uint8Array): string {
 }
 
 /** Passes EXIF to ExifReader as a TIFF file and IPTC as a JPEG file. Other data is XMP. */
-async function parsePayload(data: Uint8Array): Promise<ExpandedTags | null> {
+async function parsePayload(data: Uint8Array): Promise<TagSet | null> {
 	const header = decodeHeader(data);
 	const prependText = (text: string): Uint8Array => concatBytes(strToU8(text, true), data);
 	if (header.startsWith(EXIF_SIGNATURE)) return parseTags(data.subarray(EXIF_SIGNATURE.length));
 	if (header.startsWith(RESOURCE_SIGNATURE)) return parseTags(prependText(JPEG_RESOURCE_HEADER));
 	if (header.startsWith(IPTC_DATASET_MARKER))
 		return parsePayload(prependText(IPTC_RESOURCE_HEADER));
-	return (await parseTags(data)) ?? { xmp: { _raw: strFromU8(data) } as ExpandedTags['xmp'] };
+	return (await parseTags(data)) ?? { xmpChunks: [data] };
 }
 
-async function parseTextChunk(chunk: Uint8Array): Promise<ExpandedTags | null> {
+async function parseTextChunk(chunk: Uint8Array): Promise<TagSet | null> {
 	const [header, compressionFlag] = TEXT_HEADER_PATTERN.exec(decodeHeader(chunk)) ?? [];
 	if (!header) return null;
 	const data = chunk.subarray(header.length);
@@ -53,8 +52,8 @@ async function parseTextChunk(chunk: Uint8Array): Promise<ExpandedTags | null> {
  */
 export async function recoverPngTags(
 	bytes: Uint8Array,
-	{ metadataRange }: ExpandedTags,
-): Promise<ExpandedTags[]> {
+	{ metadataRange }: TagSet,
+): Promise<TagSet[]> {
 	const results = await Promise.allSettled(
 		(metadataRange?.blocks ?? [])
 			.map(({ start, end }) =>

@@ -1,8 +1,6 @@
-import type { ExpandedTags } from 'exifreader/core';
-
 import type { PhotoSource } from '@/platform/photo-picker';
 
-import { parseTags } from './exif-reader';
+import { parseTags, type TagSet } from './exif-reader';
 import { recoverJpegTags } from './jpeg-recovery';
 import { recoverPngTags } from './png-recovery';
 
@@ -14,7 +12,7 @@ const PREFIX_GROWTH_FACTOR = 4;
  * Reads a growing prefix until it holds all metadata. Returns the file's main tag set followed by
  * any recovered ones, or an empty array for an unrecognized format.
  */
-export async function loadTagSets(source: PhotoSource): Promise<ExpandedTags[]> {
+export async function loadTagSets(source: PhotoSource): Promise<TagSet[]> {
 	let prefixLength = Math.min(PREFIX_BYTES, source.byteLength);
 	let bytes = await source.readPrefix(prefixLength);
 	let tags = await parseTags(bytes);

@@ -26,5 +26,5 @@ it.each([
 		'Canon',
 	],
 ])('resolves tiff:Make with %s', (_, rawXmp, expected) => {
-	expect(createXmpLookup(rawXmp)('tiff', 'Make')).toBe(expected);
+	expect(createXmpLookup([Buffer.from(rawXmp)])('Make')).toBe(expected);
 });
