@@ -128,7 +128,7 @@ describe('prefix reading', () => {
 		);
 		const readPrefix = vi.fn(source.readPrefix);
 		await readPhotoMetadata({ ...source, readPrefix });
-		expect(readPrefix.mock.calls).toEqual([[131_072]]);
+		expect(readPrefix.mock.calls).toEqual([[65_536]]);
 	});
 
 	it('reads on to EXIF behind many JPEG segments', async () => {

@@ -4,8 +4,8 @@ import { parseTags, type TagSet } from './exif-reader';
 import { recoverJpegTags } from './jpeg-recovery';
 import { recoverPngTags } from './png-recovery';
 
-/** Holds a JPEG's largest possible EXIF segment and a typical XMP packet. */
-const PREFIX_BYTES = 128 * 1024;
+/** Holds all metadata of most photos. */
+const PREFIX_BYTES = 64 * 1024;
 const PREFIX_GROWTH_FACTOR = 4;
 
 /**
