@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createEvent, getEventRow, pressButton } from './support/app-actions';
 import { operatePanel, selectPanelOption, setDeviceDateTime } from './support/device-actions';
 import { expect, test } from './support/fixtures';
+import { setPasscode } from './support/lock-actions';
 
 function expectWatchRows(page: Page, heading: string, expectedRows: string[]) {
 	return operatePanel(page, (panel) =>
@@ -35,4 +36,16 @@ test('the watch lists counters and starred events, and counts days while disconn
 	await setDeviceDateTime(page, '2027-01-17T00:05');
 	await expectWatchRows(page, 'Coming up', ['Flight Today 17 Jan 2027']);
 	await expectWatchRows(page, 'Starred', ['Concert 9 days ago 8 Jan 2027']);
+});
+
+test('a passcode hides titles on the watch until the toggle is turned off', async ({
+	app,
+	page,
+}) => {
+	await createEvent(app, { title: 'Flight', date: '2027-01-17' });
+	await setPasscode(app);
+	await expectWatchRows(page, 'Coming up', ['Memory in 10 days 17 Jan 2027']);
+
+	await app.getByRole('switch', { name: 'Hide titles in reminders and on the watch' }).click();
+	await expectWatchRows(page, 'Coming up', ['Flight in 10 days 17 Jan 2027']);
 });

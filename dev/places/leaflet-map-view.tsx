@@ -11,6 +11,7 @@ import { LeafletMarkers, MAX_ZOOM, type LeafletViewport } from './leaflet-marker
 
 /** The outlines show no streets, so a single location is shown within its country. */
 const SINGLE_LOCATION_ZOOM = 4;
+const MAX_TILE_DELAY_MS = 150;
 
 function fitCamera(map: LeafletMap, bounds: MapBounds): void {
 	map.fitBounds(latLngBounds([bounds.south, bounds.west], [bounds.north, bounds.east]), {
@@ -38,7 +39,6 @@ export function LeafletMapView({
 
 	const initializeMap = useEffectEvent((container: HTMLElement) => {
 		const newMap = createMap(container, {
-			layers: [new CountryTileLayer(colourScheme)],
 			maxZoom: MAX_ZOOM,
 			zoomSnap: 0.25,
 			keyboard: isInteractive,
@@ -49,6 +49,12 @@ export function LeafletMapView({
 			zoomAnimation: false,
 		});
 		if (isInteractive) control.scale({ imperial: false }).addTo(newMap);
+		// As on a phone, the tiles arrive after the screen has opened.
+		const callbackId = requestIdleCallback(
+			() => new CountryTileLayer(colourScheme).addTo(newMap),
+			{ timeout: MAX_TILE_DELAY_MS },
+		);
+		newMap.on('unload', () => cancelIdleCallback(callbackId));
 		return newMap.on('moveend', () => setViewport(readViewport(newMap)));
 	});
 

@@ -15,7 +15,7 @@ export interface MapBounds {
 export interface MapPin {
 	/** The mean position of the events. */
 	readonly coordinates: Coordinates;
-	/** The smallest bounds that contain the events. They never cross the antimeridian. */
+	/** The smallest bounds that contain the events. `west` is in -180..180. */
 	readonly bounds: MapBounds;
 	readonly eventCount: number;
 	/** `null` for a cluster. */
@@ -29,6 +29,11 @@ const MIN_SEPARABLE_DEGREES = 0.001;
 
 export function clampMapLatitude(latitude: number): number {
 	return Math.max(-MAX_MAP_LATITUDE, Math.min(MAX_MAP_LATITUDE, latitude));
+}
+
+/** Returns the projected length of a degree of latitude, relative to a degree of longitude. */
+export function calculateLatitudeScale(latitude: number): number {
+	return 1 / Math.cos((clampMapLatitude(latitude) * Math.PI) / 180);
 }
 
 /** Adds the multiple of 360 that brings `longitude` nearest to `referenceLongitude`. */
@@ -47,41 +52,98 @@ export function getMapPinKey({ bounds, eventCount }: MapPin): string {
 	return [bounds.south, bounds.west, bounds.north, bounds.east, eventCount].join();
 }
 
-/** `pins` must not be empty. */
-export function mergeMapPins(pins: readonly MapPin[]): MapPin {
-	return pins.reduce((left, right) => {
-		const eventCount = left.eventCount + right.eventCount;
-		const calculateMean = (axis: keyof Coordinates): number =>
-			(left.coordinates[axis] * left.eventCount +
-				right.coordinates[axis] * right.eventCount) /
-			eventCount;
-		return {
-			coordinates: {
-				latitude: calculateMean('latitude'),
-				longitude: calculateMean('longitude'),
-			},
-			bounds: {
-				south: Math.min(left.bounds.south, right.bounds.south),
-				west: Math.min(left.bounds.west, right.bounds.west),
-				north: Math.max(left.bounds.north, right.bounds.north),
-				east: Math.max(left.bounds.east, right.bounds.east),
-			},
-			eventCount,
-			title: null,
-		};
-	});
+function shiftBounds(bounds: MapBounds, worldCount: number): MapBounds {
+	return {
+		...bounds,
+		west: bounds.west + 360 * worldCount,
+		east: bounds.east + 360 * worldCount,
+	};
 }
 
-/** Returns the narrowest bounds around `pins`: all longitudes except the widest gap between them. */
-export function findEnclosingBounds(pins: readonly MapPin[]): MapBounds | null {
-	if (pins.length === 0) return null;
-	let { bounds } = mergeMapPins(pins);
-	let gapWest = bounds.west;
-	for (const pin of [...pins].sort((left, right) => left.bounds.west - right.bounds.west)) {
-		const gapEast = pin.bounds.west;
-		if (360 - (gapEast - gapWest) < bounds.east - bounds.west)
-			bounds = { ...bounds, west: gapEast, east: gapWest + 360 };
-		gapWest = Math.max(gapWest, pin.bounds.east);
+/** Joins two pins the short way around the world. */
+function mergePinPair(left: MapPin, right: MapPin): MapPin {
+	const eventCount = left.eventCount + right.eventCount;
+	const calculateMean = (leftValue: number, rightValue: number): number =>
+		(leftValue * left.eventCount + rightValue * right.eventCount) / eventCount;
+	const { latitude, longitude } = left.coordinates;
+	const rightLongitude = wrapLongitude(right.coordinates.longitude, longitude);
+	const rightBounds = shiftBounds(
+		right.bounds,
+		Math.round((left.bounds.west - right.bounds.west) / 360),
+	);
+	const bounds = {
+		south: Math.min(left.bounds.south, rightBounds.south),
+		west: Math.min(left.bounds.west, rightBounds.west),
+		north: Math.max(left.bounds.north, rightBounds.north),
+		east: Math.max(left.bounds.east, rightBounds.east),
+	};
+	return {
+		coordinates: {
+			latitude: calculateMean(latitude, right.coordinates.latitude),
+			longitude: wrapLongitude(calculateMean(longitude, rightLongitude)),
+		},
+		bounds: shiftBounds(bounds, bounds.west < -180 ? 1 : 0),
+		eventCount,
+		title: null,
+	};
+}
+
+/** `pins` must not be empty. */
+export function mergeMapPins(pins: readonly MapPin[]): MapPin {
+	return pins.reduce(mergePinPair);
+}
+
+/** Measures on the projected map, in degrees of longitude. */
+function calculateMapDistance(start: Coordinates, end: Coordinates): number {
+	const latitudeDelta = clampMapLatitude(end.latitude) - clampMapLatitude(start.latitude);
+	return Math.hypot(
+		wrapLongitude(end.longitude - start.longitude),
+		latitudeDelta * calculateLatitudeScale(start.latitude),
+	);
+}
+
+/**
+ * Merges pins that are within `maxDistanceDegrees` across the antimeridian, where supercluster forms
+ * no cluster. Returns the same array when there are none.
+ */
+export function mergePinsAcrossAntimeridian(
+	pins: readonly MapPin[],
+	maxDistanceDegrees: number,
+): readonly MapPin[] {
+	const easternPins = pins.filter(({ coordinates }) => coordinates.longitude >= 0);
+	const westernPins: MapPin[] = [];
+	for (const pin of pins.filter(({ coordinates }) => coordinates.longitude < 0)) {
+		const isNearAntimeridian = pin.coordinates.longitude < maxDistanceDegrees - 180;
+		const neighbour =
+			isNearAntimeridian &&
+			easternPins.find(
+				({ coordinates }) =>
+					calculateMapDistance(coordinates, pin.coordinates) < maxDistanceDegrees,
+			);
+		if (neighbour) easternPins[easternPins.indexOf(neighbour)] = mergePinPair(neighbour, pin);
+		else westernPins.push(pin);
 	}
-	return bounds;
+	const mergedPins = [...easternPins, ...westernPins];
+	return mergedPins.length === pins.length ? pins : mergedPins;
+}
+
+/**
+ * Returns the narrowest bounds around `pins`: all longitudes except the widest gap between them.
+ * No pin's bounds may cross the antimeridian.
+ */
+export function findEnclosingBounds(pins: readonly MapPin[]): MapBounds | null {
+	const sortedBounds = pins
+		.map((pin) => pin.bounds)
+		.sort((left, right) => left.west - right.west);
+	const south = Math.min(...sortedBounds.map((bounds) => bounds.south));
+	const north = Math.max(...sortedBounds.map((bounds) => bounds.north));
+	let east = Math.max(...sortedBounds.map((bounds) => bounds.east));
+	let narrowest: MapBounds | null = null;
+	// Each candidate starts at one pin, and reaches the pins west of it by going around the world.
+	for (const { west, east: pinEast } of sortedBounds) {
+		if (!narrowest || east - west < narrowest.east - narrowest.west)
+			narrowest = { south, west, north, east };
+		east = Math.max(east, pinEast + 360);
+	}
+	return narrowest;
 }

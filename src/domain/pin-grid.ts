@@ -1,4 +1,4 @@
-import { clampMapLatitude, wrapLongitude, type MapBounds } from './map-pin';
+import { calculateLatitudeScale, clampMapLatitude, wrapLongitude, type MapBounds } from './map-pin';
 
 /**
  * The events in each cell are loaded as one pin. This limits the pin count by the screen's size
@@ -41,11 +41,8 @@ export function createPinGrid(visibleBounds: MapBounds): PinGrid {
 	);
 	if (cellWidthDegrees >= WORLD_PIN_GRID.cellWidthDegrees) return WORLD_PIN_GRID;
 
-	// The projection stretches a degree of latitude by the reciprocal of its cosine.
-	const centreLatitude = clampMapLatitude((visibleBounds.south + visibleBounds.north) / 2);
-	const cellHeightDegrees = roundToPowerOfTwo(
-		cellWidthDegrees * Math.cos((centreLatitude * Math.PI) / 180),
-	);
+	const latitudeScale = calculateLatitudeScale((visibleBounds.south + visibleBounds.north) / 2);
+	const cellHeightDegrees = roundToPowerOfTwo(cellWidthDegrees / latitudeScale);
 	const [south, north] = expandRange(visibleBounds.south, visibleBounds.north, cellHeightDegrees);
 	const [start, end] = expandRange(visibleBounds.west, visibleBounds.east, cellWidthDegrees);
 	const west = wrapLongitude(start);

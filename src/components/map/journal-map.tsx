@@ -3,7 +3,12 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isSingleLocation, type MapBounds, type MapPin } from '@/domain/map-pin';
+import {
+	isSingleLocation,
+	mergePinsAcrossAntimeridian,
+	type MapBounds,
+	type MapPin,
+} from '@/domain/map-pin';
 import { createPinGrid, WORLD_PIN_GRID } from '@/domain/pin-grid';
 import { useMapPins } from '@/hooks/use-map-queries';
 
@@ -12,7 +17,8 @@ import { PinPreviewSheet } from './pin-preview-sheet';
 import { IconButton } from '../ui/icon-button';
 import { NoticeBanner } from '../ui/notice-banner';
 
-const NO_PINS: readonly MapPin[] = [];
+/** The approximate number of pins that fit across a phone's screen. */
+const PINS_PER_SCREEN_WIDTH = 8;
 
 /** Starts fitted to `enclosingBounds`, and loads the pins of the visible area as the camera moves. */
 export function JournalMap({
@@ -21,16 +27,21 @@ export function JournalMap({
 	readonly enclosingBounds: MapBounds;
 }): ReactNode {
 	const [cameraBounds, setCameraBounds] = useState(enclosingBounds);
-	const [grid, setGrid] = useState(WORLD_PIN_GRID);
+	const [visibleBounds, setVisibleBounds] = useState(WORLD_PIN_GRID.bounds);
 	const [selectedPin, setSelectedPin] = useState<MapPin | null>(null);
-	const { data: pins = NO_PINS, isError, refetch } = useMapPins(grid);
+	const { data: loadedPins, isError, refetch } = useMapPins(createPinGrid(visibleBounds));
+	const pinWidthDegrees = (visibleBounds.east - visibleBounds.west) / PINS_PER_SCREEN_WIDTH;
+	const pins = useMemo(
+		() => mergePinsAcrossAntimeridian(loadedPins ?? [], pinWidthDegrees),
+		[loadedPins, pinWidthDegrees],
+	);
 	const interaction = useMemo(
 		() => ({
 			onPressPin: (pin: MapPin) =>
 				isSingleLocation(pin.bounds)
 					? setSelectedPin(pin)
 					: setCameraBounds({ ...pin.bounds }),
-			onChangeVisibleBounds: (bounds: MapBounds) => setGrid(createPinGrid(bounds)),
+			onChangeVisibleBounds: setVisibleBounds,
 		}),
 		[],
 	);

@@ -79,7 +79,8 @@ export function PlaceField({ session }: DraftFieldProps): ReactNode {
 		<SheetRow
 			icon={MapPin}
 			label="Place"
-			description={coordinates && formatCoordinates(coordinates)}
+			// On a narrow screen, the text wraps only after its comma.
+			description={coordinates && formatCoordinates(coordinates).replaceAll('° ', '°\u00A0')}
 			value={normalizeSingleLine(placeName) || (coordinates ? 'Add a name' : 'Add')}
 			renderContent={() => <PlaceForm session={session} />}
 		/>
