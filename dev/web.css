@@ -10,6 +10,11 @@
 	left: 18px !important;
 }
 
+/* Focusing a control while a sheet moves would otherwise scroll the sheet's clipping container. */
+#root [role='dialog'] > [style*='overflow'] {
+	overflow: clip !important;
+}
+
 /* As on a phone, content that is hidden from assistive technology takes no keyboard focus. */
 #root [aria-hidden='true'] {
 	interactivity: inert;

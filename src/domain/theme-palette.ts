@@ -48,7 +48,7 @@ const BASE_COLOURS = {
 };
 
 const MIN_TEXT_CONTRAST = 4.5;
-const BACKGROUND_TINT_RATIO = 0.1;
+const BACKGROUND_TINT_RATIOS = { light: 0.1, dark: 0.04 };
 
 type DerivedColourName =
 	| 'accent'
@@ -99,7 +99,7 @@ export function createThemePalette(scheme: ColourScheme, themeColour: string): T
 			tabBarMuted: base.muted,
 		};
 	}
-	const background = mixColours(base.background, themeColour, BACKGROUND_TINT_RATIO);
+	const background = mixColours(base.background, themeColour, BACKGROUND_TINT_RATIOS[scheme]);
 	const textColour = selectTextColour(themeColour);
 	return {
 		...base,

@@ -18,6 +18,8 @@ import { PlaceSection } from '../places/place-section';
 import { ReminderSection } from '../reminders/reminder-section';
 import { AppText } from '../ui/app-text';
 
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 export function DetailScreen(): ReactNode {
 	const { eventId } = useLocalSearchParams<{ eventId: string }>();
 	const query = useEventDetail(eventId);
@@ -44,7 +46,11 @@ export function DetailScreen(): ReactNode {
 			}
 		>
 			<View>
-				<AppText variant="title" role="heading" selectable>
+				<AppText
+					variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'title'}
+					role="heading"
+					selectable
+				>
 					{event.title}
 				</AppText>
 				<AppText variant="secondary">{formatEventDateTime(event, formatDate)}</AppText>

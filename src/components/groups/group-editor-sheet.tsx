@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { EventGroup } from '@/domain/group';
 import { formatEventCount } from '@/domain/number-format';
@@ -21,6 +21,7 @@ export function GroupEditorSheet({ group, onClose }: GroupEditorSheetProps): Rea
 	const journal = useJournal();
 	const requestConfirmation = useConfirmation();
 	const { reportFailure } = useToasts();
+	const [hasTypedText, setHasTypedText] = useState(false);
 
 	async function confirmAndDelete({ id, name, eventCount }: EventGroup): Promise<void> {
 		const isConfirmed = await requestConfirmation({
@@ -40,13 +41,15 @@ export function GroupEditorSheet({ group, onClose }: GroupEditorSheetProps): Rea
 		<ModalSheet
 			title={group ? 'Edit group' : 'New group'}
 			closeLabel="Cancel"
+			isDismissible={!hasTypedText}
 			onClose={onClose}
 		>
-			<GroupForm group={group} onSaved={onClose} />
+			<GroupForm group={group} onEditName={() => setHasTypedText(true)} onSaved={onClose} />
 			{group && (
 				<TextButton
 					label="Delete group"
 					variant="ghost"
+					labelClassName="text-danger"
 					onPress={() => void confirmAndDelete(group)}
 				/>
 			)}

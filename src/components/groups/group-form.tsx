@@ -14,10 +14,11 @@ import { TextButton } from '../ui/text-button';
 interface GroupFormProps {
 	/** Omitted for a new group. */
 	readonly group?: EventGroup;
+	readonly onEditName?: () => void;
 	readonly onSaved: (groupId: string) => void;
 }
 
-export function GroupForm({ group, onSaved }: GroupFormProps): ReactNode {
+export function GroupForm({ group, onEditName, onSaved }: GroupFormProps): ReactNode {
 	const journal = useJournal();
 	const usedColours = useGroups().data?.groups.map(({ colour }) => colour);
 	const defaultSwatch =
@@ -53,6 +54,7 @@ export function GroupForm({ group, onSaved }: GroupFormProps): ReactNode {
 				onChangeText={(text) => {
 					setName(text);
 					setErrorMessage(null);
+					onEditName?.();
 				}}
 				onSubmitEditing={submitForm}
 			/>

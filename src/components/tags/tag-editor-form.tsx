@@ -11,13 +11,13 @@ import { useToasts } from '../overlays/use-toasts';
 import { LimitedTextField } from '../ui/limited-text-field';
 import { TextButton } from '../ui/text-button';
 
-export function TagEditorForm({
-	tag,
-	onClose,
-}: {
+interface TagEditorFormProps {
 	readonly tag: TagUsage;
+	readonly onEditName: () => void;
 	readonly onClose: () => void;
-}): ReactNode {
+}
+
+export function TagEditorForm({ tag, onEditName, onClose }: TagEditorFormProps): ReactNode {
 	const journal = useJournal();
 	const requestConfirmation = useConfirmation();
 	const { reportFailure } = useToasts();
@@ -67,6 +67,7 @@ export function TagEditorForm({
 				characterLimit={MAX_TAG_NAME_LENGTH}
 				normalizeText={normalizeTagName}
 				errorMessage={isTextValid ? null : 'Give this tag a name.'}
+				onChange={onEditName}
 				onChangeText={setText}
 				onSubmitEditing={submitForm}
 			/>
@@ -74,6 +75,7 @@ export function TagEditorForm({
 			<TextButton
 				label="Delete tag"
 				variant="ghost"
+				labelClassName="text-danger"
 				onPress={() => void confirmAndDelete()}
 			/>
 		</>

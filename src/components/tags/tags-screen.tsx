@@ -15,8 +15,8 @@ import { QueryBoundary, StatusMessage } from '../ui/status-message';
 
 export function TagsScreen(): ReactNode {
 	const query = useTagUsage();
-	const [editedTag, setEditedTag] = useState<TagUsage | null>(null);
-	const closeEditor = (): void => setEditedTag(null);
+	const [editor, setEditor] = useState<{ tag: TagUsage; hasTypedText?: boolean } | null>(null);
+	const closeEditor = (): void => setEditor(null);
 	return (
 		<TitledScreen title="Manage tags">
 			<ScreenList
@@ -28,7 +28,7 @@ export function TagsScreen(): ReactNode {
 							icon={Tag}
 							label={item.name}
 							description={formatEventCount(item.eventCount)}
-							onPress={() => setEditedTag(item)}
+							onPress={() => setEditor({ tag: item })}
 						/>
 					</View>
 				)}
@@ -42,9 +42,18 @@ export function TagsScreen(): ReactNode {
 					</QueryBoundary>
 				}
 			/>
-			{editedTag && (
-				<ModalSheet title="Edit tag" closeLabel="Cancel" onClose={closeEditor}>
-					<TagEditorForm tag={editedTag} onClose={closeEditor} />
+			{editor && (
+				<ModalSheet
+					isDismissible={!editor.hasTypedText}
+					title="Edit tag"
+					closeLabel="Cancel"
+					onClose={closeEditor}
+				>
+					<TagEditorForm
+						tag={editor.tag}
+						onEditName={() => setEditor({ ...editor, hasTypedText: true })}
+						onClose={closeEditor}
+					/>
 				</ModalSheet>
 			)}
 		</TitledScreen>

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import type { TimelineFilter } from '@/domain/timeline-filter';
+import { useTimeline } from '@/hooks/use-event-queries';
 import { useUsedTags } from '@/hooks/use-tag-queries';
 
 import { DraftOffers } from './draft-offers';
@@ -51,7 +52,7 @@ function EmptyTimeline({ filter }: { readonly filter: TimelineFilter }): ReactNo
 		<StatusMessage
 			icon={Sunrise}
 			title="No memories yet"
-			description="Record a day worth remembering, or one you're looking forward to."
+			description="Start with a day that matters."
 		>
 			<TextButton label="Add" className="px-10" onPress={openNewEventEditor} />
 			<RestoreButton />
@@ -65,6 +66,7 @@ export function TimelineScreen(): ReactNode {
 	const isTagUnused =
 		selectedFilter.type === 'tag' && !tags.some(({ id }) => id === selectedFilter.tagId);
 	const filter: TimelineFilter = isTagUnused ? { type: 'all' } : selectedFilter;
+	const hasEvents = useTimeline({ type: 'all' }).items.length > 0;
 
 	return (
 		<TitledScreen
@@ -79,7 +81,9 @@ export function TimelineScreen(): ReactNode {
 			}
 		>
 			<SearchButton />
-			<FilterChips tags={tags} filter={filter} onChange={setSelectedFilter} />
+			{(hasEvents || filter.type !== 'all') && (
+				<FilterChips tags={tags} filter={filter} onChange={setSelectedFilter} />
+			)}
 			<TimelineList
 				filter={filter}
 				header={

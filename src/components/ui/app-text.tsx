@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
 const getTextClassName = tv({
-	base: 'text-foreground',
+	base: 'min-w-0 max-w-full text-foreground',
 	variants: {
 		variant: {
 			pageTitle: 'font-display text-[48px] leading-[60px]',

@@ -54,12 +54,11 @@ export function PressableRow({
 		>
 			<ListRow {...rowProps}>
 				{value ? (
-					<AppText
-						numberOfLines={2}
-						className="max-w-[55%] shrink-[100] py-1 text-right text-muted"
-					>
-						{value}
-					</AppText>
+					<View className="min-w-[20%] grow-[100] basis-0 py-1">
+						<AppText numberOfLines={2} className="text-right text-muted">
+							{value}
+						</AppText>
+					</View>
 				) : null}
 				{trailingIcon && <ThemedIcon icon={trailingIcon} size={16} colour="muted" />}
 			</ListRow>

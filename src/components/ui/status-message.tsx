@@ -23,7 +23,7 @@ export function StatusMessage({
 	children,
 }: PropsWithChildren<StatusMessageProps>): ReactNode {
 	return (
-		<View className="items-center gap-2 px-6 py-10">
+		<View className="items-center gap-2 px-6 py-6">
 			<View className="mb-3 size-28 items-center justify-center rounded-full bg-surface shadow-surface">
 				<ThemedIcon icon={icon} size={48} colour="muted" />
 			</View>

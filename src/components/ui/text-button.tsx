@@ -11,17 +11,24 @@ interface TextButtonProps extends ButtonAction {
 	readonly variant?: 'primary' | 'tertiary' | 'ghost' | 'danger';
 	readonly isDisabled?: boolean;
 	readonly className?: string;
+	readonly labelClassName?: string;
 }
 
 /** Grows with its label, which can wrap at large font scales. */
-export function TextButton({ label, onPress, className, ...props }: TextButtonProps): ReactNode {
+export function TextButton({
+	label,
+	onPress,
+	className,
+	labelClassName,
+	...props
+}: TextButtonProps): ReactNode {
 	return (
 		<Button
 			{...props}
 			onPress={() => onPress()}
 			className={twMerge('h-auto min-h-11 px-5 py-2', className)}
 		>
-			<Button.Label className="text-center">{label}</Button.Label>
+			<Button.Label className={twMerge('text-center', labelClassName)}>{label}</Button.Label>
 		</Button>
 	);
 }
