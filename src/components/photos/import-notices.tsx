@@ -78,10 +78,6 @@ export function ImportNotices({
 						label: 'Settings',
 						onPress: () => void openSystemSettings().catch(reportError),
 					}}
-					dismissAction={{
-						label: 'Dismiss location notice',
-						onPress: () => store.setState({ isLocationRedacted: false }),
-					}}
 				/>
 			)}
 		</>

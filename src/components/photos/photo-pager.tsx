@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 
 import type { EventPhoto } from '@/domain/photo';
 import { formatPhotoPosition } from '@/domain/photo-format';
@@ -38,8 +38,9 @@ export function PhotoPager({
 		scrollViewRef.current?.scrollTo({ x: photoIndex * pageSize.width, animated: false });
 	}
 
-	function reportScrollOffset(offsetX: number): void {
-		const scrolledIndex = Math.round(offsetX / pageSize.width);
+	function reportScrolledIndex({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+		// A late event from a hidden or unmounted view has a width of 0, and thus no valid index.
+		const scrolledIndex = Math.round(contentOffset.x / layoutMeasurement.width);
 		if (!photos[scrolledIndex] || scrolledIndex === scrolledIndexRef.current) return;
 		scrolledIndexRef.current = scrolledIndex;
 		onChangePhotoIndex(scrolledIndex);
@@ -64,7 +65,7 @@ export function PhotoPager({
 				setPageSize({ width: layout.width, height: layout.height })
 			}
 			onContentSizeChange={scrollToCurrentPhoto}
-			onScroll={({ nativeEvent }) => reportScrollOffset(nativeEvent.contentOffset.x)}
+			onScroll={({ nativeEvent }) => reportScrolledIndex(nativeEvent)}
 			className="absolute inset-0"
 		>
 			{photos.map((photo, index) => (

@@ -42,7 +42,7 @@ export function PhotoStrip({
 					horizontal
 					tabIndex={0}
 					keyboardShouldPersistTaps="handled"
-					className="shrink grow-0 rounded-2xl"
+					style={{ flexGrow: 0 }}
 					contentContainerClassName="gap-2"
 				>
 					{photos.map(({ id, localUri }, index) => (
