@@ -11,7 +11,7 @@ import { feature } from 'topojson-client';
 import { wrapLongitude } from '@/domain/map-pin';
 
 /** One polygon of a country, in pixels at zoom level 0. */
-export interface CountryOutline {
+interface CountryOutline {
 	readonly path: Path2D;
 	readonly bounds: Bounds;
 	/** Set on the country's largest polygon only. */

@@ -110,18 +110,18 @@ export function mergePinsAcrossAntimeridian(
 	pins: readonly MapPin[],
 	maxDistanceDegrees: number,
 ): readonly MapPin[] {
-	const easternPins = pins.filter(({ coordinates }) => coordinates.longitude >= 0);
-	const westernPins: MapPin[] = [];
-	for (const pin of pins.filter(({ coordinates }) => coordinates.longitude < 0)) {
-		const isNearAntimeridian = pin.coordinates.longitude < maxDistanceDegrees - 180;
-		const neighbour =
-			isNearAntimeridian &&
-			easternPins.find(
-				({ coordinates }) =>
-					calculateMapDistance(coordinates, pin.coordinates) < maxDistanceDegrees,
-			);
-		if (neighbour) easternPins[easternPins.indexOf(neighbour)] = mergePinPair(neighbour, pin);
-		else westernPins.push(pin);
+	const easternPins = new Set(pins.filter(({ coordinates }) => coordinates.longitude >= 0));
+	const westernPins = new Set(pins.filter((pin) => !easternPins.has(pin)));
+	for (const pin of westernPins) {
+		if (pin.coordinates.longitude + 180 > maxDistanceDegrees) continue;
+		const neighbours = [...easternPins].filter(
+			({ coordinates }) =>
+				calculateMapDistance(coordinates, pin.coordinates) < maxDistanceDegrees,
+		);
+		if (neighbours.length === 0) continue;
+		westernPins.delete(pin);
+		for (const neighbour of neighbours) easternPins.delete(neighbour);
+		easternPins.add(mergeMapPins([...neighbours, pin]));
 	}
 	const mergedPins = [...easternPins, ...westernPins];
 	return mergedPins.length === pins.length ? pins : mergedPins;

@@ -37,7 +37,8 @@ function MapContent(): ReactNode {
 		<>
 			{/* The key fits the map again after an edit has changed the bounds. */}
 			{bounds && <JournalMap key={JSON.stringify(bounds)} enclosingBounds={bounds} />}
-			<MissingCoordinatesBanner />
+			{/* Queries run one at a time, so the count waits for the pins. */}
+			{query.isSuccess && <MissingCoordinatesBanner />}
 			{!bounds && (
 				<ScrollView>
 					<QueryBoundary query={query}>

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { formatCoordinates } from '@/domain/coordinates';
+import { getPhotoCoordinates } from '@/domain/photo-offer';
 import { useDraftValue, type DraftFieldProps } from '@/hooks/use-draft-value';
 import { useLocationPermission, useSavedPlaces } from '@/hooks/use-place-queries';
 import type { SavedPlace } from '@/services/places/saved-place-service';
@@ -45,10 +46,9 @@ export function PhotoPositionOptions({ session }: DraftFieldProps): ReactNode {
 	const [photos] = useDraftValue(session, 'photos');
 	const [coordinates, setCoordinates] = useDraftValue(session, 'coordinates');
 	const options = photos
-		.flatMap(({ gpsLat, gpsLng }, photoIndex) => {
-			if (gpsLat === null || gpsLng === null) return [];
-			const position = { latitude: gpsLat, longitude: gpsLng };
-			return { photoIndex, position, text: formatCoordinates(position) };
+		.flatMap((photo, photoIndex) => {
+			const position = getPhotoCoordinates(photo);
+			return position ? { photoIndex, position, text: formatCoordinates(position) } : [];
 		})
 		.filter(
 			(option, _, allOptions) =>

@@ -85,17 +85,18 @@ it('weights the position of a cluster by event count', async () => {
 
 it('merges only close pins across the antimeridian', async () => {
 	const pins = await listWorldPins([
-		[-18, 178],
-		[-14, -172],
+		[-19, 178],
+		[-15, 178],
+		[-14, -173],
 		[60, -175],
 	]);
 
 	expect(mergePinsAcrossAntimeridian(pins, 5)).toBe(pins);
 	expect(mergePinsAcrossAntimeridian(pins, 20)).toMatchObject([
 		{
-			eventCount: 2,
-			coordinates: { latitude: -16, longitude: -177 },
-			bounds: { west: 178, east: 188 },
+			eventCount: 3,
+			coordinates: { latitude: -16, longitude: -179 },
+			bounds: { west: 178, east: 187 },
 		},
 		{ eventCount: 1 },
 	]);
