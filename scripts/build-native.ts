@@ -4,11 +4,16 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { runExpo } from './expo-process';
 import packageManifest from '../package.json';
 
+/** react-native-map-clustering depends on it. */
+const SHARED_PACKAGE_NAME = 'supercluster';
+
 const OUTPUT_DIRECTORY = 'dist/native';
 const PLATFORMS = ['ios', 'android'];
 const FORBIDDEN_PREFIXES = [
 	'/dev/',
-	...Object.keys(packageManifest.devDependencies).map((name) => `/node_modules/${name}/`),
+	...Object.keys(packageManifest.devDependencies)
+		.filter((name) => name !== SHARED_PACKAGE_NAME)
+		.map((name) => `/node_modules/${name}/`),
 ];
 
 function listBundledSources(platform: string): string[] {
@@ -48,7 +53,7 @@ async function main(): Promise<void> {
 			throw new Error(
 				`The ${platform} bundle contains development modules: ${forbiddenSources.join(', ')}`,
 			);
-		console.log(`${platform}: ${sources.length} modules, none from dev/ or devDependencies`);
+		console.log(`${platform}: ${sources.length} modules, none from dev/ or a stand-in library`);
 	}
 }
 

@@ -27,6 +27,8 @@ export const browserPlatform: DevicePlatform = {
 	lifecycle: browserLifecycle,
 	generateUuid: () => crypto.randomUUID(),
 	getRegionalPreferences: getBrowserRegionalPreferences,
+	// A desktop browser keeps running a page while the display is off.
+	setWakeLockEnabled: async () => undefined,
 	reportError: (error) => console.error(error),
 	// `BottomSheetTextInput` throws on blur in a browser.
 	SheetTextInput: TextInput,

@@ -34,6 +34,7 @@ export function createNodePlatform(): NodePlatform {
 		lifecycle: createFakeLifecycle(),
 		generateUuid: () => randomUUID(),
 		getRegionalPreferences: () => ({ locale: 'en-GB', is24HourClock: true, firstWeekday: 1 }),
+		setWakeLockEnabled: async () => undefined,
 		reportError: (error) => void reportedErrors.push(error),
 	};
 }

@@ -26,7 +26,6 @@ export function createNodePdfPlatform(
 		fileSharer: { sharePdfFile: async () => undefined, isReadDeferred: false },
 		readFontFile: (role) => readFile(FONT_PATHS_BY_ROLE[role]),
 		getRegionCode: () => 'GB',
-		setWakeLockEnabled: async () => undefined,
 	};
 }
 

@@ -33,6 +33,4 @@ export const pdfStandIns: PdfPlatform = {
 	},
 	readFontFile: async (role) => fetchBytes(await resolveFontUri(role)),
 	getRegionCode: () => new Intl.Locale(getBrowserRegionalPreferences().locale).region ?? null,
-	// A desktop browser keeps running a page while the display is off.
-	setWakeLockEnabled: async () => undefined,
 };

@@ -21,10 +21,6 @@ import {
 	normalizeSingleLine,
 } from './text-schema';
 
-export const titleSchema = createRequiredTextSchema(MAX_TITLE_LENGTH);
-export const notesSchema = createTextSchema(MAX_NOTES_LENGTH, normalizeMultiline);
-export const placeNameSchema = createTextSchema(MAX_PLACE_NAME_LENGTH);
-
 export const occurredAtSchema = z.iso
 	.datetime({ local: true, precision: 0 })
 	.length('YYYY-MM-DDTHH:mm:ss'.length)
@@ -40,14 +36,14 @@ const reminderSchema = z.object({
 });
 
 const eventValuesSchema = z.object({
-	title: titleSchema,
-	notes: notesSchema,
+	title: createRequiredTextSchema(MAX_TITLE_LENGTH),
+	notes: createTextSchema(MAX_NOTES_LENGTH, normalizeMultiline),
 	occurredAt: occurredAtSchema,
 	allDay: z.boolean(),
 	groupId: z.string().nullable(),
 	starred: z.boolean(),
 	showCounter: z.boolean(),
-	placeName: placeNameSchema,
+	placeName: createTextSchema(MAX_PLACE_NAME_LENGTH),
 	coordinates: z
 		.object({ latitude: z.number().min(-90).max(90), longitude: z.number().min(-180).max(180) })
 		.nullable(),

@@ -15,6 +15,8 @@ export interface CorePlatform {
 	readonly lifecycle: AppLifecycle;
 	readonly generateUuid: () => string;
 	readonly getRegionalPreferences: () => RegionalPreferences;
+	/** While enabled, the screen does not turn off, which would suspend the app. */
+	readonly setWakeLockEnabled: (isEnabled: boolean) => Promise<void>;
 	/** Logs a failure that no screen reports. Nothing leaves the device. */
 	readonly reportError: (error: unknown) => void;
 }

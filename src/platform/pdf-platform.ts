@@ -30,6 +30,4 @@ export interface PdfPlatform {
 	readonly readFontFile: (role: FontRole) => Promise<Uint8Array>;
 	/** The ISO 3166-1 alpha-2 code of the device's region setting. */
 	readonly getRegionCode: () => string | null;
-	/** While enabled, the screen does not turn off, which would suspend the app. */
-	readonly setWakeLockEnabled: (isEnabled: boolean) => Promise<void>;
 }

@@ -14,7 +14,7 @@ interface SwitchRowProps extends ListRowProps {
 }
 
 /** The visual part of a switch, for a larger control that has the `switch` role. */
-export function SwitchIndicator({
+function SwitchIndicator({
 	isOn,
 	isDisabled,
 }: Pick<SwitchRowProps, 'isOn' | 'isDisabled'>): ReactNode {

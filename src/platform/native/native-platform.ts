@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 
 import { summarizeError } from '@/domain/errors';
@@ -32,6 +33,8 @@ export function createNativePlatform(): DevicePlatform {
 		getRegionalPreferences,
 		// eslint-disable-next-line no-console -- The system log is the only error sink.
 		reportError: (error) => console.error(summarizeError(error)),
+		setWakeLockEnabled: (isEnabled) =>
+			isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake(),
 		SheetTextInput: BottomSheetTextInput,
 		openSystemSettings: () => Linking.openSettings(),
 		...createPhotoAdapters(),

@@ -1,5 +1,4 @@
 import { File } from 'expo-file-system';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -9,8 +8,6 @@ import type { PdfPlatform } from '@/platform/pdf-platform';
 import { resolveFontUri } from './font-assets';
 import { nativePdfRenderer } from './native-pdf-renderer';
 import { getFileUri } from '../native-file-store';
-
-const WAKE_LOCK_TAG = 'pdf-export';
 
 export function createPdfAdapters(): PdfPlatform {
 	return {
@@ -23,7 +20,5 @@ export function createPdfAdapters(): PdfPlatform {
 		},
 		readFontFile: async (role) => new File(await resolveFontUri(role)).bytes(),
 		getRegionCode: () => getLocales()[0].regionCode,
-		setWakeLockEnabled: (isEnabled) =>
-			isEnabled ? activateKeepAwakeAsync(WAKE_LOCK_TAG) : deactivateKeepAwake(WAKE_LOCK_TAG),
 	};
 }
