@@ -13,7 +13,7 @@ import {
 type TagLookup = (name: string) => unknown;
 
 /** Each lookup returns a raw value, which has not been validated. */
-export interface TagSources {
+interface TagSources {
 	readonly getExifTag: TagLookup;
 	readonly getXmpProperty: TagLookup;
 	readonly getPickerTag: TagLookup;
