@@ -74,8 +74,8 @@ test('fits pins on both sides of the date line', async ({ app }) => {
 	const [westPin, eastPin] = [getButton(app, /^Suva at/), getButton(app, /^Apia at/)];
 	await expect(eastPin).toBeInViewport({ ratio: 1 });
 	await expect(westPin).toBeInViewport({ ratio: 1 });
-	expect((await westPin.boundingBox())?.x).toBeLessThan(100);
-	expect((await eastPin.boundingBox())?.x).toBeGreaterThan(250);
+	await expect.poll(async () => (await westPin.boundingBox())?.x).toBeLessThan(100);
+	await expect.poll(async () => (await eastPin.boundingBox())?.x).toBeGreaterThan(250);
 });
 
 test('accounts for every event of a large journal', async ({ app, page }) => {
