@@ -61,9 +61,10 @@ export function PhotoPager({
 			scrollEnabled={isScrollEnabled}
 			showsHorizontalScrollIndicator={false}
 			scrollEventThrottle={32}
-			onLayout={({ nativeEvent: { layout } }) =>
-				setPageSize({ width: layout.width, height: layout.height })
-			}
+			onLayout={({ nativeEvent: { layout } }) => {
+				// A covered screen can measure 0, and collapsing the pages would reset the offset.
+				if (layout.width > 0) setPageSize({ width: layout.width, height: layout.height });
+			}}
 			onContentSizeChange={scrollToCurrentPhoto}
 			onScroll={({ nativeEvent }) => reportScrolledIndex(nativeEvent)}
 			className="absolute inset-0"
