@@ -112,11 +112,6 @@ body > #root {
 		16px system-ui,
 		sans-serif;
 }
-#second-tab-notice button {
-	padding: 12px;
-	border: 1px solid;
-	border-radius: 24px;
-}
 
 /* The breakpoint is repeated in panel/panel-visibility.ts. */
 @media (min-width: 840px) {

@@ -100,8 +100,10 @@ test('stars, deletes and undeletes an event', async ({ app }) => {
 	await expect(getEventRow(app, 'Picnic')).toHaveAccessibleName(/starred$/);
 });
 
-test('tells a second tab to close the first', async ({ context }) => {
+test('opens in a second tab once the first is closed', async ({ context, page }) => {
 	const secondPage = await context.newPage();
 	await secondPage.goto('/');
 	await expect(secondPage.getByText('Daymark is open in another tab')).toBeVisible();
+	await page.close();
+	await expect(secondPage.getByText('No memories yet')).toBeVisible();
 });

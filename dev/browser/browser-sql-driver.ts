@@ -9,11 +9,13 @@ import {
 import type { SqlConnection, SqlDriver } from '@/platform/sql-driver';
 
 import { originFileStore } from './origin-file-store';
+import { waitForExclusiveDatabaseAccess } from './single-tab-guard';
 
 interface BrowserConnection extends SqlConnection {
 	readonly database: SQLiteDatabase;
 }
 
+const exclusiveAccess = waitForExclusiveDatabaseAccess();
 const pendingOpenErrors: Error[] = [];
 
 export function failNextDatabaseOpen(): void {
@@ -32,6 +34,7 @@ async function saveDatabase(database: SQLiteDatabase, path: string): Promise<voi
 export const browserSqlDriver: SqlDriver = {
 	async openDatabase(): Promise<BrowserConnection> {
 		if (pendingOpenErrors.length > 0) throw pendingOpenErrors.pop();
+		await exclusiveAccess;
 		const database = await openDatabaseAsync(DATABASE_NAME);
 		return { ...wrapExpoDatabase(database), database };
 	},
