@@ -1,14 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import type { Coordinates } from '@/domain/event';
 import { createPhotoOffer, type PhotoOffer } from '@/domain/photo-offer';
 import type { DraftSession } from '@/services/drafts/draft-session';
 import type { PhotoImporter } from '@/services/photos/photo-importer';
-import { findNearbyPlaceName } from '@/services/places/nearby-place-service';
 
 import { useDraftValue } from './use-draft-value';
-import { useJournalQuery } from './use-journal-query';
 
 /** Follows the order of the photos, so removing or moving one updates the offer. */
 export function usePhotoOffer(session: DraftSession, importer: PhotoImporter): PhotoOffer | null {
@@ -21,11 +17,4 @@ export function usePhotoOffer(session: DraftSession, importer: PhotoImporter): P
 		...queuedPhotos.map(({ id, metadata }) => ({ ...metadata, id })),
 	].filter(({ id }) => offeredPhotoIds.includes(id));
 	return createPhotoOffer(offeredPhotos, { occurredAt, coordinates });
-}
-
-export function useNearbyPlaceName(coordinates: Coordinates | null): UseQueryResult<string | null> {
-	return useJournalQuery(
-		['content', 'nearbyPlaceName', coordinates],
-		async (journal) => coordinates && findNearbyPlaceName(journal, coordinates),
-	);
 }

@@ -12,7 +12,7 @@ import type { EventValues } from '@/domain/event';
 import { selectPluralForm } from '@/domain/number-format';
 import { selectOfferedPlaceName, type PhotoOffer } from '@/domain/photo-offer';
 import type { DraftFieldProps } from '@/hooks/use-draft-value';
-import { useNearbyPlaceName } from '@/hooks/use-photo-offer';
+import { useNearbyPlaceName } from '@/hooks/use-place-queries';
 import { useDateFormatter } from '@/providers/clock-provider';
 
 import { MetadataRow, type MetadataRowProps } from './metadata-row';
