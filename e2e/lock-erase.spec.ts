@@ -4,6 +4,7 @@ import { createEvent, getButton, getEventRow, openTab, pressButton } from './sup
 import { backUpJournal, test } from './support/backup-actions';
 import { pressPanelButton, selectPanelOption } from './support/device-actions';
 import { expect } from './support/fixtures';
+import { expectTimeline } from './support/launcher-actions';
 import { backgroundApp, setPasscode, unlockApp } from './support/lock-actions';
 
 async function confirmErase(app: Locator) {
@@ -23,6 +24,7 @@ test.beforeEach(async ({ app, page }) => {
 test('erases the journal after two confirmations', async ({ app, page }) => {
 	await expect(app.getByText(/^There is no backup/)).toBeVisible();
 	await confirmErase(app);
+	await expectTimeline(app);
 	await expect(app.getByText('No memories yet')).toBeVisible();
 	await page.reload();
 	await expect(app.getByText('No memories yet')).toBeVisible();

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useLockSession } from '@/providers/lock-provider';
+import { usePendingIntentStore } from '@/providers/pending-intent-provider';
 import { confirmDeviceOwner } from '@/services/lock/device-owner';
 import { eraseJournal } from '@/services/lock/lock-session';
 
@@ -39,15 +40,17 @@ export function EraseConfirmation({ onCancel }: { readonly onCancel: () => void 
 	const [isPending, setIsPending] = useState(false);
 	const [errorMessage, setErrorMessage] = useState<string | null>(null);
 	const { confirmLabel, ...messageProps } = isFinalStep ? FINAL_STEP : FIRST_STEP;
+	const intentStore = usePendingIntentStore();
 	useLockBackAction(onCancel);
 
 	async function authenticateAndErase(): Promise<void> {
 		setIsPending(true);
 		setErrorMessage(null);
 		try {
-			if (await confirmDeviceOwner(lock.platform, 'Erase your journal'))
+			if (await confirmDeviceOwner(lock.platform, 'Erase your journal')) {
 				await eraseJournal(lock);
-			else setErrorMessage("Your phone didn't confirm it's you. Nothing was erased.");
+				intentStore.setState({ intent: { type: 'timeline' } });
+			} else setErrorMessage("Your phone didn't confirm it's you. Nothing was erased.");
 		} catch (error) {
 			setErrorMessage(describeFailure(error));
 		}
