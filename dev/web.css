@@ -24,6 +24,13 @@
 	resize: none;
 }
 
+/* As on a phone, a covered screen keeps its layout. Without it, its lists lose their scroll position. */
+#root [aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+	opacity: 0;
+}
+
 /* A narrow window shows the app below a strip that opens the device panel. */
 body {
 	display: flex;

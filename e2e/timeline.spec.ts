@@ -87,6 +87,28 @@ test('loads further pages while scrolling', async ({ app, page }) => {
 	expect(await getEventRows(app).count()).toBeLessThan(40);
 });
 
+test('keeps the scroll position after returning from an edited event', async ({ app, page }) => {
+	await loadJournal(page, 'sample journal');
+	const row = getEventRow(app, 'Graduation');
+	await getEventRows(app).first().hover();
+	await page.mouse.wheel(0, 2000);
+	await expect(row).toBeInViewport();
+	await row.click();
+	await pressButton(app, 'Star');
+	await pressButton(app, 'Back');
+	await expect(row).toHaveAccessibleName(/starred$/);
+	await expect(row).toBeInViewport();
+});
+
+test('mounts few rows in a Timeline that starts below another screen', async ({ app, page }) => {
+	await loadJournal(page, '5,000 events');
+	await page.goto('/tags');
+	await expect(app.getByTestId('event-row').first()).toBeAttached();
+	await pressButton(app, 'Back');
+	await expect(getEventRows(app).first()).toBeVisible();
+	expect(await getEventRows(app).count()).toBeLessThan(25);
+});
+
 test('stars, deletes and undeletes an event', async ({ app }) => {
 	await fillNewEvent(app, { title: 'Picnic' });
 	await saveEditor(app);
