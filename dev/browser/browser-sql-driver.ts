@@ -43,9 +43,10 @@ export const browserSqlDriver: SqlDriver = {
 		saveDatabase((connection as BrowserConnection).database, path),
 	async openSnapshot(path) {
 		const database = await loadDatabase(path);
+		const connection = wrapExpoDatabase(database);
 		return {
-			...wrapExpoDatabase(database),
-			close: () => saveDatabase(database, path).finally(() => database.closeAsync()),
+			...connection,
+			close: () => saveDatabase(database, path).finally(connection.close),
 		};
 	},
 	replaceDatabase: async (snapshotPath) => replaceExpoDatabase(await loadDatabase(snapshotPath)),

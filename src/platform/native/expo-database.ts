@@ -3,28 +3,53 @@ import {
 	deleteDatabaseAsync,
 	openDatabaseAsync,
 	type SQLiteDatabase,
+	type SQLiteStatement,
 } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '../sql-driver';
 
 export const DATABASE_NAME = 'daymark.db';
 const CORRUPTION_PATTERN = /not a database|malformed/;
+const MAX_IDLE_STATEMENT_COUNT = 100;
 
+/** Finalizing a failed statement throws its error again, which would replace the original one. */
+async function finalizeStatement(statement: SQLiteStatement): Promise<void> {
+	await statement.finalizeAsync().catch(() => undefined);
+}
+
+/** Reuses prepared statements, which halves the native calls of a query. */
 export function wrapExpoDatabase(database: SQLiteDatabase): SqlConnection {
+	/** Least recently used first. A running statement is absent, so no two queries share one. */
+	const idleEntries: { readonly source: string; readonly statement: SQLiteStatement }[] = [];
+
+	async function acquireStatement(source: string): Promise<SQLiteStatement> {
+		const index = idleEntries.findIndex((entry) => entry.source === source);
+		const [entry] = index === -1 ? [] : idleEntries.splice(index, 1);
+		return entry?.statement ?? database.prepareAsync(source);
+	}
+
+	async function trimIdleStatements(maxCount: number): Promise<void> {
+		for (const { statement } of idleEntries.splice(0, idleEntries.length - maxCount))
+			await finalizeStatement(statement);
+	}
+
 	return {
 		async queryRows(source, parameters) {
-			const statement = await database.prepareAsync(source);
+			await trimIdleStatements(MAX_IDLE_STATEMENT_COUNT);
+			const statement = await acquireStatement(source);
 			try {
 				const result =
 					await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-				return await result.getAllAsync();
-			} finally {
-				// Finalizing a failed statement throws again, which would replace the original error.
-				await statement.finalizeAsync().catch(() => undefined);
+				const rows = await result.getAllAsync();
+				idleEntries.push({ source, statement });
+				return rows;
+			} catch (error) {
+				await finalizeStatement(statement);
+				throw error;
 			}
 		},
 		executeScript: (script) => database.execAsync(script),
-		close: () => database.closeAsync(),
+		close: () => trimIdleStatements(0).then(() => database.closeAsync()),
 	};
 }
 
