@@ -100,10 +100,14 @@ test('keeps the scroll position after returning from an edited event', async ({ 
 	await expect(row).toBeInViewport();
 });
 
-test('mounts few rows in a Timeline that starts below another screen', async ({ app, page }) => {
+test('loads a Timeline that starts below another screen once it is shown', async ({
+	app,
+	page,
+}) => {
 	await loadJournal(page, '5,000 events');
 	await page.goto('/tags');
-	await expect(app.getByTestId('event-row').first()).toBeAttached();
+	await expect(getButton(app, /^beach/)).toBeVisible();
+	await expect(app.getByTestId('event-row')).toHaveCount(0);
 	await pressButton(app, 'Back');
 	await expect(getEventRows(app).first()).toBeVisible();
 	expect(await getEventRows(app).count()).toBeLessThan(25);

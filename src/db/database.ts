@@ -18,6 +18,8 @@ type DatabaseOperation<Result> = (
 export interface JournalDatabase {
 	/** Runs `operation` exclusively, outside a transaction. */
 	readonly runQuery: <Result>(operation: DatabaseOperation<Result>) => Promise<Result>;
+	/** Like `runQuery`, but ahead of the queued operations. For a read that the user is waiting for. */
+	readonly runPriorityQuery: <Result>(operation: DatabaseOperation<Result>) => Promise<Result>;
 	readonly runTransaction: <Result>(operation: DatabaseOperation<Result>) => Promise<Result>;
 	readonly close: () => Promise<void>;
 }
@@ -46,16 +48,17 @@ export function createJournalDatabase(connection: SqlConnection): JournalDatabas
 		return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
 	});
 
-	function runQuery<Result>(operation: DatabaseOperation<Result>): Promise<Result> {
+	function runQuery<Result>(operation: DatabaseOperation<Result>, priority = 0): Promise<Result> {
 		return mutex.runExclusive(async () => {
 			if (isClosed)
 				throw new JournalError('databaseClosed', 'The database connection is closed');
 			return operation(executor, connection);
-		});
+		}, priority);
 	}
 
 	return {
 		runQuery,
+		runPriorityQuery: (operation) => runQuery(operation, 1),
 		runTransaction: (operation) =>
 			runQuery(() => runInTransaction(connection, () => operation(executor, connection))),
 		close: () =>

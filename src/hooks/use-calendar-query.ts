@@ -6,8 +6,17 @@ import { listDayMarkers } from '@/services/events/calendar-service';
 
 import { useJournalQuery } from './use-journal-query';
 
-export function useDayMarkers(month: CalendarDate): UseQueryResult<DayMarkers> {
-	return useJournalQuery(['content', 'dayMarkers', getMonthStart(month)], (journal) =>
-		listDayMarkers(journal, month),
+interface MarkedMonth {
+	readonly month: CalendarDate;
+	readonly markers: DayMarkers;
+}
+
+/** Keeps the previous month until the next has loaded, so the grid and its dots change together. */
+export function useMarkedMonth(date: CalendarDate): UseQueryResult<MarkedMonth> {
+	const month = getMonthStart(date);
+	return useJournalQuery(
+		['content', 'markedMonth', month],
+		async (journal) => ({ month, markers: await listDayMarkers(journal, month) }),
+		{ shouldKeepPreviousData: true },
 	);
 }

@@ -1,8 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { EventDetail, EventSummary } from '@/domain/event';
 import type { TimelineFilter } from '@/domain/timeline-filter';
 import { useCurrentDate } from '@/providers/clock-provider';
+import { useJournal } from '@/providers/journal-provider';
 import { listCounterPage, type CounterItem } from '@/services/events/counter-service';
 import { findEvent } from '@/services/events/event-detail-query';
 import { listTimelinePage } from '@/services/events/timeline-service';
@@ -24,6 +25,23 @@ export function useCounters(): PagedQuery<CounterItem> {
 	);
 }
 
+function getDetailKey(eventId: string): ['content', 'event', string] {
+	return ['content', 'event', eventId];
+}
+
+/** Loading before navigating lets the detail open in one render. The promise never rejects. */
+export function useEventDetailPrefetch(): (eventId: string) => Promise<void> {
+	const journal = useJournal();
+	const queryClient = useQueryClient();
+	return (eventId) =>
+		queryClient.prefetchQuery({
+			queryKey: getDetailKey(eventId),
+			queryFn: () => findEvent(journal, eventId),
+		});
+}
+
 export function useEventDetail(eventId: string): UseQueryResult<EventDetail | null> {
-	return useJournalQuery(['content', 'event', eventId], (journal) => findEvent(journal, eventId));
+	return useJournalQuery(getDetailKey(eventId), (journal) => findEvent(journal, eventId), {
+		shouldReloadWhileCovered: true,
+	});
 }

@@ -2,9 +2,11 @@ import {
 	keepPreviousData,
 	useInfiniteQuery,
 	useQuery,
+	useQueryClient,
 	type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useMemo } from 'react';
 
 import type { EventCursor, ResultPage } from '@/domain/pagination';
 import { useJournal, type QueryScope } from '@/providers/journal-provider';
@@ -15,6 +17,36 @@ type JournalQueryKey = readonly [QueryScope, ...unknown[]];
 interface JournalQueryOptions {
 	/** Shows the previous key's result while the current one loads. */
 	readonly shouldKeepPreviousData?: boolean;
+	/** By default, a covered screen reloads when it is focused again, so that it cannot slow a save. */
+	readonly shouldReloadWhileCovered?: boolean;
+}
+
+interface CommonOptions {
+	readonly enabled: () => boolean;
+	readonly placeholderData: typeof keepPreviousData | undefined;
+}
+
+/** Reads the focus without subscribing to it, so that covering a screen does not render it. */
+function useCommonOptions(options: JournalQueryOptions): CommonOptions {
+	const navigation = useNavigation();
+	const queryClient = useQueryClient();
+	useEffect(
+		() =>
+			navigation.addListener('focus', () => {
+				void queryClient.refetchQueries(
+					{
+						type: 'active',
+						predicate: ({ state }) => state.isInvalidated || state.status === 'pending',
+					},
+					{ cancelRefetch: false },
+				);
+			}),
+		[navigation, queryClient],
+	);
+	return {
+		enabled: () => options.shouldReloadWhileCovered || navigation.isFocused(),
+		placeholderData: options.shouldKeepPreviousData ? keepPreviousData : undefined,
+	};
 }
 
 export interface QueryStatus {
@@ -37,7 +69,7 @@ export function useJournalQuery<Data>(
 	return useQuery({
 		queryKey,
 		queryFn: () => loadData(journal),
-		placeholderData: options.shouldKeepPreviousData ? keepPreviousData : undefined,
+		...useCommonOptions(options),
 	});
 }
 
@@ -55,7 +87,7 @@ export function usePagedJournalQuery<Item>(
 		queryFn: ({ pageParam }) => loadPage(journal, pageParam),
 		initialPageParam: null as EventCursor | null,
 		getNextPageParam: (page) => page.nextCursor,
-		placeholderData: options.shouldKeepPreviousData ? keepPreviousData : undefined,
+		...useCommonOptions(options),
 	});
 	const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 	return {

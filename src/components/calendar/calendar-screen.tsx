@@ -1,10 +1,10 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { addCalendarDays, type CalendarDate } from '@/domain/calendar-date';
-import { shiftMonth } from '@/domain/calendar-month';
-import { useDayMarkers } from '@/hooks/use-calendar-query';
+import type { CalendarDate } from '@/domain/calendar-date';
+import { getMonthStart } from '@/domain/calendar-month';
+import { useMarkedMonth } from '@/hooks/use-calendar-query';
 import { useTimeline } from '@/hooks/use-event-queries';
 import { useCurrentDate, useDateFormatter } from '@/providers/clock-provider';
 
@@ -16,33 +16,48 @@ import { EventList } from '../timeline/event-list';
 import { ListHeading } from '../timeline/list-heading';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
-
-/** The listed period: one day, or the whole month after paging and before a day is tapped. */
-interface CalendarPeriod {
-	readonly unit: 'day' | 'month';
-	readonly startDate: CalendarDate;
-}
+import { QueryBoundary } from '../ui/status-message';
 
 export function CalendarScreen(): ReactNode {
 	const today = useCurrentDate();
 	const formatDate = useDateFormatter();
-	const [period, setPeriod] = useState<CalendarPeriod | null>(null);
-	const { unit, startDate } = period ?? { unit: 'day', startDate: today };
-	const isDay = unit === 'day';
-	const endDate = isDay ? startDate : addCalendarDays(shiftMonth(startDate, 1), -1);
+	// `null` follows the current date.
+	const [requestedMonth, setRequestedMonth] = useState<CalendarDate | null>(null);
+	const [tappedDate, setTappedDate] = useState<CalendarDate | null>(null);
+	const selectedDate = tappedDate ?? today;
+	const monthQuery = useMarkedMonth(requestedMonth ?? selectedDate);
+	const dayQuery = useTimeline({
+		type: 'dateRange',
+		startDate: selectedDate,
+		endDate: selectedDate,
+	});
+	const { month = getMonthStart(selectedDate), markers } = monthQuery.data ?? {};
+	const isSelectionVisible = getMonthStart(selectedDate) === month;
+	const presetDate = isSelectionVisible ? selectedDate : month;
 
+	function showToday(): void {
+		setRequestedMonth(null);
+		setTappedDate(null);
+	}
+
+	const calendar = useMemo(
+		() => (
+			<MonthCalendar
+				month={month}
+				markers={markers}
+				selectedDate={selectedDate}
+				onChangeMonth={setRequestedMonth}
+				onSelectDate={setTappedDate}
+			/>
+		),
+		[month, markers, selectedDate],
+	);
 	const header = (
 		<>
 			<View className="mb-4 rounded-3xl bg-surface p-2 shadow-surface">
-				<MonthCalendar
-					month={startDate}
-					markers={useDayMarkers(startDate).data}
-					selectedDate={isDay ? startDate : null}
-					onChangeMonth={(month) => setPeriod({ unit: 'month', startDate: month })}
-					onSelectDate={(date) => setPeriod({ unit: 'day', startDate: date })}
-				/>
+				{monthQuery.isError ? <QueryBoundary query={monthQuery} /> : calendar}
 			</View>
-			<ListHeading title={formatDate(startDate, isDay ? 'fullDate' : 'monthAndYear')} />
+			{isSelectionVisible && <ListHeading title={formatDate(selectedDate, 'fullDate')} />}
 		</>
 	);
 
@@ -51,25 +66,23 @@ export function CalendarScreen(): ReactNode {
 			isTab
 			title="Calendar"
 			headerActions={
-				<IconButton
-					label="Go to today"
-					icon={CalendarCheck}
-					onPress={() => setPeriod(null)}
-				/>
+				<IconButton label="Go to today" icon={CalendarCheck} onPress={showToday} />
 			}
 		>
 			<EventList
-				query={useTimeline({ type: 'dateRange', startDate, endDate })}
+				query={isSelectionVisible ? dayQuery : { ...dayQuery, items: [] }}
 				header={header}
 				emptyState={
 					<AppText className="pr-20 text-muted">
-						No memories {isDay ? 'on this day' : 'in this month'}. Tap + to add one.
+						{isSelectionVisible
+							? 'No memories on this day.'
+							: 'Tap a day to see its memories.'}
 					</AppText>
 				}
 			/>
 			<FloatingAddButton
-				label={`Add memory on ${formatDate(startDate, 'longDate')}`}
-				onPress={() => openNewEventEditor({ date: startDate })}
+				label={`Add memory on ${formatDate(presetDate, 'longDate')}`}
+				onPress={() => openNewEventEditor({ date: presetDate })}
 			/>
 		</TitledScreen>
 	);

@@ -128,9 +128,7 @@ export function MonthCalendar({
 }
 
 /** A `MonthCalendar` that opens on the selected date and tracks the visible month itself. */
-export function DatePicker(
-	props: DaySelection & { readonly selectedDate: CalendarDate },
-): ReactNode {
+export function DatePicker(props: DaySelection): ReactNode {
 	const [month, setMonth] = useState(props.selectedDate);
 	return <MonthCalendar {...props} month={month} onChangeMonth={setMonth} />;
 }

@@ -42,14 +42,17 @@ export function EventPermissionBanner({
 	return isPermissionNeeded && permission !== 'granted' && <PermissionBanner />;
 }
 
-/** Covers a journal that was restored, with its reminders, to a phone that has never prompted. */
-export function JournalPermissionBanner(): ReactNode {
-	const permission = useNotificationPermission();
+function EnabledRemindersBanner(): ReactNode {
 	const hasEnabledReminders = Boolean(useReminderCounts().data?.enabledCount);
-	if (!hasEnabledReminders || permission !== 'undetermined') return null;
+	if (!hasEnabledReminders) return null;
 	return (
 		<View className="mb-3">
 			<PermissionBanner />
 		</View>
 	);
+}
+
+/** Covers a journal that was restored, with its reminders, to a phone that has never prompted. */
+export function JournalPermissionBanner(): ReactNode {
+	return useNotificationPermission() === 'undetermined' && <EnabledRemindersBanner />;
 }

@@ -5,6 +5,7 @@ import { Pressable, Text, View } from 'react-native';
 import { calculateDayCounter, type DayCounter } from '@/domain/day-counter';
 import type { EventSummary } from '@/domain/event';
 import { getThumbnailPath } from '@/domain/photo';
+import { useEventDetailPrefetch } from '@/hooks/use-event-queries';
 import { useCurrentDate, useDateFormatter } from '@/providers/clock-provider';
 
 import { useGroupTint } from './use-group-tint';
@@ -64,15 +65,11 @@ interface EventRowProps {
 	readonly event: EventSummary;
 	/** An extra line, such as the place that matched a search. */
 	readonly annotation?: string | null;
-	readonly onOpen?: (eventId: string) => void;
 }
 
-export const EventRow = memo(function EventRow({
-	event,
-	annotation,
-	onOpen = openEventDetail,
-}: EventRowProps) {
+export const EventRow = memo(function EventRow({ event, annotation }: EventRowProps) {
 	const today = useCurrentDate();
+	const prefetchDetail = useEventDetailPrefetch();
 	const date = useDateFormatter()(event.occurredAt, 'mediumDate');
 	const counter = event.showCounter ? calculateDayCounter(event, today) : null;
 	const label = [
@@ -92,7 +89,7 @@ export const EventRow = memo(function EventRow({
 			role="button"
 			aria-label={label}
 			testID="event-row"
-			onPress={() => onOpen(event.id)}
+			onPress={() => prefetchDetail(event.id).then(() => openEventDetail(event.id))}
 			className="mb-3 flex-row items-center gap-3 rounded-3xl bg-surface p-3 shadow-surface active:opacity-70"
 		>
 			<EventThumbnail event={event} />

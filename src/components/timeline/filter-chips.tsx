@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import type { JournalTag } from '@/domain/tag';
@@ -12,6 +12,15 @@ interface FilterChipsProps {
 	readonly filter: TimelineFilter;
 	readonly onChange: (filter: TimelineFilter) => void;
 }
+
+interface FilterChipProps extends Pick<FilterChipsProps, 'filter' | 'onChange'> {
+	readonly label: string;
+	readonly isSelected: boolean;
+}
+
+const FilterChip = memo(function FilterChip({ filter, onChange, ...chipProps }: FilterChipProps) {
+	return <ChoiceChip {...chipProps} backdrop="page" onPress={() => onChange(filter)} />;
+}, dequal);
 
 export function FilterChips({ tags, filter, onChange }: FilterChipsProps): ReactNode {
 	const options: { label: string; filter: TimelineFilter }[] = [
@@ -31,11 +40,10 @@ export function FilterChips({ tags, filter, onChange }: FilterChipsProps): React
 			style={{ flexGrow: 0, flexShrink: 0 }}
 			contentContainerClassName="gap-2 px-4"
 			renderItem={({ item }) => (
-				<ChoiceChip
-					label={item.label}
-					backdrop="page"
+				<FilterChip
+					{...item}
 					isSelected={dequal(item.filter, filter)}
-					onPress={() => onChange(item.filter)}
+					onChange={onChange}
 				/>
 			)}
 		/>

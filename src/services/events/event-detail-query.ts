@@ -71,5 +71,5 @@ export async function selectEventDetail(
 
 /** Returns `null` for an unknown or soft-deleted `eventId`. */
 export function findEvent(journal: JournalHandle, eventId: string): Promise<EventDetail | null> {
-	return journal.database.runQuery((executor) => selectEventDetail(executor, eventId));
+	return journal.database.runPriorityQuery((executor) => selectEventDetail(executor, eventId));
 }
