@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { QueryExecutor } from '@/db/database';
 import { IS_ACTIVE_EVENT, isInList, isTrue } from '@/db/predicates';
@@ -18,7 +18,7 @@ const MAX_YEAR_COUNT = 5;
 /** Android delivers an inexact alarm up to an hour late; until then it must not be cancelled. */
 const DELIVERY_GRACE_MS = millisecondsInHour;
 
-interface StoredRule extends ReminderRule {
+export interface StoredRule extends ReminderRule {
 	readonly reminderId: string;
 	readonly eventId: string;
 }
@@ -34,10 +34,12 @@ interface PlanOptions {
 	readonly isExact: boolean;
 }
 
-function selectEnabledRules(executor: QueryExecutor): Promise<StoredRule[]> {
+export function selectEnabledRules(
+	executor: QueryExecutor,
+	condition?: SQL,
+): Promise<StoredRule[]> {
 	const { id, eventId, kind, offsetDays, timeOfDay } = reminders;
 	// SQLite never reorders a cross join, so the smaller table stays the outer loop.
-	// The fixed order keeps simultaneous occurrences from displacing each other at the limit.
 	return executor
 		.select({
 			reminderId: id,
@@ -49,8 +51,7 @@ function selectEnabledRules(executor: QueryExecutor): Promise<StoredRule[]> {
 		})
 		.from(reminders)
 		.crossJoin(events)
-		.where(and(eq(events.id, eventId), isTrue(reminders.enabled), IS_ACTIVE_EVENT))
-		.orderBy(eventId, id);
+		.where(and(eq(events.id, eventId), isTrue(reminders.enabled), IS_ACTIVE_EVENT, condition));
 }
 
 function listEarliestOccurrences(
@@ -75,9 +76,14 @@ function listEarliestOccurrences(
 /** Returns the notifications that may be pending, earliest first, including any just overdue. */
 export async function planNotifications(
 	executor: QueryExecutor,
+	rules: readonly StoredRule[],
 	options: PlanOptions,
 ): Promise<PlannedNotification[]> {
-	const occurrences = listEarliestOccurrences(await selectEnabledRules(executor), options);
+	// A fixed order keeps simultaneous occurrences from displacing each other at the limit.
+	const sortedRules = [...rules].sort((left, right) =>
+		left.reminderId < right.reminderId ? -1 : 1,
+	);
+	const occurrences = listEarliestOccurrences(sortedRules, options);
 	const titledEventIds = options.areTitlesHidden
 		? []
 		: occurrences.map(({ rule }) => rule.eventId);

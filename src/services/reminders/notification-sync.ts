@@ -5,7 +5,12 @@ import { reminders } from '@/db/schema';
 import type { NotificationScheduler, PendingNotification } from '@/platform/reminder-platform';
 
 import type { JournalHandle } from '../journal';
-import { planNotifications, type PlannedNotification } from './notification-plan';
+import {
+	planNotifications,
+	selectEnabledRules,
+	type PlannedNotification,
+	type StoredRule,
+} from './notification-plan';
 import { readPrivacyPolicy } from '../lock/privacy-policy';
 import { startReconciler, type Reconciler, type ReconcileTrigger } from '../reconciler';
 
@@ -50,7 +55,8 @@ function storeNotificationIds(
 async function syncNotifications(
 	journal: JournalHandle,
 	scheduler: NotificationScheduler,
-): Promise<PlannedNotification[]> {
+	rules: readonly StoredRule[],
+): Promise<void> {
 	const { clock, secretStore } = journal.platform;
 	const { areTitlesHidden } = await readPrivacyPolicy(secretStore);
 	const options = {
@@ -61,7 +67,7 @@ async function syncNotifications(
 	};
 	const isGranted = (await scheduler.getPermission()) === 'granted';
 	const planned = isGranted
-		? await journal.database.runQuery((executor) => planNotifications(executor, options))
+		? await journal.database.runQuery((executor) => planNotifications(executor, rules, options))
 		: [];
 	const pending = await scheduler.listPending();
 	const isFuture = ({ fireAtMs }: PlannedNotification): boolean => fireAtMs > clock.getEpochMs();
@@ -71,26 +77,24 @@ async function syncNotifications(
 		if (isFuture(notification)) await scheduler.schedule(notification);
 	}
 	await storeNotificationIds(journal, planned.filter(isFuture));
-	return planned;
 }
 
-/** False when `triggers` only changed events that have no reminder and no planned notification. */
-async function isPlanAffected(
+/** Reads only the changed events' rules. Returns `rules` itself when none of them has or had one. */
+async function refreshRules(
 	journal: JournalHandle,
-	planned: readonly PlannedNotification[],
+	rules: readonly StoredRule[],
 	triggers: readonly ReconcileTrigger[],
-): Promise<boolean> {
-	if (!triggers.every((trigger) => trigger.type === 'events')) return true;
+): Promise<readonly StoredRule[]> {
+	if (!triggers.every((trigger) => trigger.type === 'events'))
+		return journal.database.runQuery((executor) => selectEnabledRules(executor));
 	const eventIds = triggers.flatMap((trigger) => trigger.eventIds);
-	if (planned.some(({ eventId }) => eventIds.includes(eventId))) return true;
-	const reminderRows = await journal.database.runQuery((executor) =>
-		executor
-			.select({ id: reminders.id })
-			.from(reminders)
-			.where(isInList(reminders.eventId, eventIds))
-			.limit(1),
+	const changedRules = await journal.database.runQuery((executor) =>
+		selectEnabledRules(executor, isInList(reminders.eventId, eventIds)),
 	);
-	return reminderRows.length > 0;
+	const otherRules = rules.filter(({ eventId }) => !eventIds.includes(eventId));
+	return changedRules.length === 0 && otherRules.length === rules.length
+		? rules
+		: [...otherRules, ...changedRules];
 }
 
 export function startNotificationSync(
@@ -101,15 +105,16 @@ export function startNotificationSync(
 		journal.changes.emit({ type: 'reminders' }),
 	);
 	journal.addCloseHandler(async () => unsubscribe());
-	let planned: readonly PlannedNotification[] = [];
+	let syncedRules: readonly StoredRule[] = [];
 	return startReconciler(journal, async (triggers) => {
-		if (!(await isPlanAffected(journal, planned, triggers))) return;
 		const hasPrivacyChanged = triggers.some(({ type }) => type === 'privacy');
 		if (
 			hasPrivacyChanged &&
 			(await readPrivacyPolicy(journal.platform.secretStore)).areTitlesHidden
 		)
 			await scheduler.dismissDelivered();
-		planned = await syncNotifications(journal, scheduler);
+		const rules = await refreshRules(journal, syncedRules, triggers);
+		if (rules !== syncedRules) await syncNotifications(journal, scheduler, rules);
+		syncedRules = rules;
 	});
 }
