@@ -52,7 +52,7 @@ export function listTimelinePage(
 	filter: TimelineFilter,
 	cursor: EventCursor | null,
 ): Promise<ResultPage<EventSummary, EventCursor>> {
-	return journal.database.runQuery(async (executor) =>
+	return journal.database.runPriorityQuery(async (executor) =>
 		selectSummaryPage(
 			executor,
 			await selectTimelineKeys(executor, filter, cursor, PAGE_SIZE + 1),
