@@ -100,11 +100,9 @@ export default typescript.config(
 					'RelativeTimeFormat',
 					'Segmenter',
 				].map((property) => ({ object: 'Intl', property })),
-				...['throwIfAborted', 'toSorted', 'withResolvers', 'fromAsync'].map(
-					(property) => ({
-						property,
-					}),
-				),
+				...['throwIfAborted', 'toSorted', 'withResolvers', 'fromAsync'].map((property) => ({
+					property,
+				})),
 			],
 		},
 	},

@@ -2,8 +2,8 @@ import { expect, it } from 'vitest';
 
 import { addTestEvent, openTestJournal } from '@dev/testing/test-journal';
 
-import { softDeleteEvent } from '../events/event-service';
 import { findNearbyPlaceName } from './nearby-place-service';
+import { softDeleteEvent } from '../events/event-service';
 
 const BILBAO = { latitude: 43.263, longitude: -2.935 };
 
