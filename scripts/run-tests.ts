@@ -16,7 +16,7 @@ function readReport(): TestCounts {
 	if (!existsSync(REPORT_PATH)) return { passedCount: 0, failedCount: 0 };
 	const { numPassedTests, numFailedTests, stats } = JSON.parse(readFileSync(REPORT_PATH, 'utf8'));
 	return {
-		passedCount: numPassedTests ?? stats.expected,
+		passedCount: numPassedTests ?? stats.expected + stats.flaky,
 		failedCount: numFailedTests ?? stats.unexpected,
 	};
 }

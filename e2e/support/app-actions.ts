@@ -80,10 +80,11 @@ export async function fillNewEvent(app: Locator, { title, date, notes, tags }: E
 	}
 }
 
-/** Saves the open editor and waits for the detail. */
+/** Saves the open editor and waits for the detail and its URL, which changes later than the screen. */
 export async function saveEditor(app: Locator) {
 	await pressButton(app, 'Save');
 	await expect(getButton(app, 'Edit')).toBeVisible();
+	await expect(app.page()).toHaveURL(/\/event\//);
 }
 
 /** Starts and ends on the Timeline. */
@@ -91,4 +92,5 @@ export async function createEvent(app: Locator, input: EventInput) {
 	await fillNewEvent(app, input);
 	await saveEditor(app);
 	await pressButton(app, 'Back');
+	await expect(app.page()).toHaveURL('/');
 }
